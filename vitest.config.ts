@@ -1,0 +1,12 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server}/test/**/*.test.ts', 'test/sync/**/*.test.ts'],
+    globalSetup: 'test/support/templateDatabase.ts',
+    // Each file has a database of its own, so files can share loaded modules.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
