@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, ReactNode} from 'react';
 import type {Printers} from '../printing/printers';
 
 export type CameraViewProps = {
@@ -16,6 +16,8 @@ export type DatePickerProps = {
   value: string | null;
   label: string;
   onChange: (value: string) => void;
+  /** Drawn in place of the value. */
+  children?: ReactNode;
 };
 
 export type PickedFile = {
