@@ -1,5 +1,12 @@
+import {isSupportedCountry} from 'libphonenumber-js';
 import {z} from 'zod';
+import {isCurrency} from '../money';
+import {isTimezone} from '../nights';
 import {ROLES} from '../permissions';
+import {clockTime, name, wholeNumber} from './fields';
+import {route} from './route';
+
+export const DEFAULT_NIGHT_CUTOFF = '06:00';
 
 export const venue = z.object({
   id: z.string(),
@@ -25,4 +32,58 @@ export const member = z.object({
 });
 export type Member = z.infer<typeof member>;
 
-export const venueRoutes = {};
+const membership = z.object({venue, member});
+export type Membership = z.infer<typeof membership>;
+
+const venueFields = z.object({
+  name,
+  timezone: z.string('required').refine(isTimezone, 'required'),
+  currency: z.string('required').refine(isCurrency, 'required'),
+  country: z
+    .string('required')
+    .refine((code): boolean => isSupportedCountry(code), 'required'),
+  nightCutoff: clockTime,
+});
+
+const newVenue = venueFields.extend({
+  nightCutoff: clockTime.default(DEFAULT_NIGHT_CUTOFF),
+});
+export type NewVenue = z.infer<typeof newVenue>;
+
+export const editableVenue = venueFields.extend({
+  capacity: wholeNumber(1, 1_000_000).nullable(),
+});
+export type VenueChanges = Partial<z.infer<typeof editableVenue>>;
+
+export const venueRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/venues',
+    summary: 'List your venues, each with your role in it',
+    access: 'user',
+    response: z.array(membership),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/venues',
+    summary: 'Create a venue and become its owner',
+    access: 'user',
+    body: newVenue,
+    response: membership,
+  }),
+  read: route({
+    method: 'GET',
+    path: '/venue',
+    summary: 'Read the venue',
+    access: 'venue.read',
+    response: venue.extend({currencyLocked: z.boolean()}),
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/venue',
+    summary: 'Edit the venue',
+    access: 'venue.edit',
+    body: editableVenue.partial(),
+    response: venue,
+  }),
+};

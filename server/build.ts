@@ -1,0 +1,16 @@
+import {build} from 'esbuild';
+import manifest from './package.json';
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // core/ is TypeScript, so it goes into the bundle.
+  external: Object.keys(manifest.dependencies).filter(
+    name => name !== '@ropeline/core',
+  ),
+});

@@ -1,0 +1,29 @@
+export default `
+create table customers (
+  id uuid not null default gen_random_uuid(),
+  venue_id uuid not null references venues,
+  name text not null,
+  phone text,
+  search_text text not null,
+  visits int not null default 0,
+  first_visit date,
+  last_visit date,
+  spend_cents bigint not null default 0,
+  erased_at timestamptz,
+  primary key (venue_id, id),
+  unique (venue_id, phone)
+);
+create index on customers using gin (search_text gin_trgm_ops);
+
+create table customer_marks (
+  venue_id uuid not null,
+  customer_id uuid not null,
+  kind text not null check (kind in ('banned', 'vip')),
+  reason text not null,
+  last_night date,
+  primary key (venue_id, customer_id),
+  foreign key (venue_id, customer_id) references customers
+);
+create trigger stamp after insert or update or delete on customer_marks
+  for each row execute function stamp_set();
+`;

@@ -1,0 +1,111 @@
+export default `
+create table events (
+  id uuid primary key default gen_random_uuid(),
+  venue_id uuid not null references venues,
+  name text not null,
+  description text not null default '',
+  night date not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  status text not null default 'draft'
+    check (status in ('draft', 'on_sale', 'closed', 'cancelled')),
+  unique (venue_id, id)
+);
+create index on events (venue_id, night);
+create index on events (venue_id, ends_at);
+create trigger stamp after insert or update or delete on events
+  for each row execute function stamp_set();
+
+create table ticket_types (
+  id uuid primary key default gen_random_uuid(),
+  venue_id uuid not null,
+  event_id uuid not null,
+  name text not null,
+  position int not null default 0,
+  price_cents bigint not null check (price_cents >= 0),
+  quantity int not null check (quantity >= 0),
+  sold_count int not null default 0,
+  sale_start timestamptz,
+  sale_end timestamptz check (sale_end > sale_start),
+  unique (venue_id, id),
+  foreign key (venue_id, event_id) references events (venue_id, id) on delete cascade
+);
+create index on ticket_types (event_id);
+create trigger stamp after insert or update or delete on ticket_types
+  for each row execute function stamp_set();
+
+-- Stock set aside for an order in checkout, or for a walk-up's pending card.
+create table ticket_holds (
+  venue_id uuid not null,
+  holder_id uuid not null,
+  ticket_type_id uuid not null,
+  quantity int not null check (quantity > 0),
+  expires_at timestamptz not null default 'infinity',
+  primary key (holder_id, ticket_type_id),
+  foreign key (venue_id, ticket_type_id) references ticket_types (venue_id, id)
+);
+create index on ticket_holds (ticket_type_id, expires_at);
+
+create table tickets (
+  id uuid not null default gen_random_uuid(),
+  venue_id uuid not null,
+  event_id uuid not null,
+  origin text not null check (origin in ('presale', 'walkup', 'comp', 'import')),
+  ticket_type_id uuid check ((ticket_type_id is null) = (origin = 'import')),
+  imported_type text,
+  code text not null,
+  code_hash text not null,
+  buyer_name text not null,
+  buyer_phone text,
+  buyer_email text,
+  search_text text not null,
+  customer_id uuid,
+  status text not null default 'valid'
+    check (status in ('valid', 'checked_in', 'refunded', 'void')),
+  checked_in_at timestamptz,
+  checked_in_by uuid,
+  payment_ref text,
+  sale_id uuid,
+  order_id uuid,
+  promoter_member_id uuid,
+  created_at timestamptz not null,
+  seq bigint not null,
+  takes_stock boolean not null generated always as
+    (status in ('valid', 'checked_in') or checked_in_at is not null) stored,
+  primary key (venue_id, id),
+  unique (code_hash, event_id),
+  foreign key (venue_id, event_id) references events (venue_id, id),
+  foreign key (venue_id, ticket_type_id) references ticket_types (venue_id, id),
+  foreign key (venue_id, customer_id) references customers,
+  foreign key (venue_id, checked_in_by) references members (venue_id, id),
+  foreign key (venue_id, promoter_member_id) references members (venue_id, id)
+);
+create unique index on tickets (code) where origin <> 'import';
+create index on tickets (venue_id, seq);
+create index on tickets (event_id, id);
+create index on tickets (sale_id) where sale_id is not null;
+create index on tickets (order_id) where order_id is not null;
+create index on tickets (customer_id) where customer_id is not null;
+create index on tickets using gin (search_text gin_trgm_ops);
+create trigger stamp before insert or update on tickets
+  for each row execute function stamp_row();
+
+create function count_new_tickets() returns trigger language plpgsql as $$
+begin
+  update ticket_types set sold_count = sold_count + sold.count
+  from (select ticket_type_id, count(*) from added where takes_stock group by 1) sold
+  where id = sold.ticket_type_id;
+  return null;
+end $$;
+create trigger count_new after insert on tickets referencing new table as added
+  for each statement execute function count_new_tickets();
+
+create function count_returned_ticket() returns trigger language plpgsql as $$
+begin
+  update ticket_types set sold_count = sold_count + new.takes_stock::int - old.takes_stock::int
+  where id = new.ticket_type_id;
+  return null;
+end $$;
+create trigger count_returned after update on tickets for each row
+  when (new.takes_stock <> old.takes_stock) execute function count_returned_ticket();
+`;

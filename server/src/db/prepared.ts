@@ -1,0 +1,36 @@
+import {
+  CompiledQuery,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
+import type pg from 'pg';
+import type {Db} from './database';
+
+const statementNames = new Map<string, string>();
+
+/**
+ * Runs a statement that each connection plans once. For hot paths, and only
+ * with texts from a small fixed set.
+ */
+export const runPrepared = async <Row>(
+  db: Db,
+  text: string,
+  values: unknown[],
+) => {
+  if (!statementNames.has(text))
+    statementNames.set(text, `s${statementNames.size}`);
+  return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+};
+
+/** Kysely sends every statement unnamed. This names those of `runPrepared`. */
+export const withPreparedStatements = (pool: pg.Pool): PostgresPool => ({
+  end: () => pool.end(),
+  connect: async () => {
+    const client = await pool.connect();
+    const query = (text: string | pg.Submittable, values?: unknown[]) =>
+      typeof text === 'string'
+        ? client.query({name: statementNames.get(text), text, values})
+        : client.query(text);
+    return {query, release: () => client.release()} as PostgresPoolClient;
+  },
+});

@@ -1,0 +1,30 @@
+import type {ReservationStatus} from '@ropeline/core/contract/enums';
+import type {Generated} from 'kysely';
+import type {StampedRow, Timestamp, VenueRow} from './columns';
+
+export type ReservationTables = {
+  tables: VenueRow & {
+    label: string;
+    capacity: number;
+    section: Generated<string>;
+    retired: Generated<boolean>;
+  };
+  reservations: StampedRow & {
+    night: string;
+    time: string;
+    hold: string;
+    customerId: string;
+    name: string;
+    phone: string | null;
+    searchText: string;
+    partySize: number;
+    tableId: string | null;
+    serverMemberId: string | null;
+    minSpendCents: Generated<number>;
+    depositCents: Generated<number>;
+    status: Generated<ReservationStatus>;
+    seatedFrom: 'booked' | 'confirmed' | null;
+    note: Generated<string>;
+    createdAt: Timestamp;
+  };
+};

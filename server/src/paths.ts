@@ -1,0 +1,9 @@
+import {fileURLToPath} from 'node:url';
+
+// This file and the built server lie at the same depth.
+const fromServerRoot = (path: string) =>
+  fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const VIEWS_FOLDER = fromServerRoot('views');
+export const PUBLIC_FOLDER = fromServerRoot('public');
+export const BUILT_APP_FOLDER = fromServerRoot('../app/dist');

@@ -1,0 +1,42 @@
+export type Credentials = {accountId: string; key: string};
+
+type Money = {amountCents: number; currency: string};
+
+export type ChargeRequest = Money & {id: string; description: string} & (
+    {readerId: string} | {returnUrl: string}
+  );
+
+export type Charge = Money & {
+  id: string;
+  status: 'pending' | 'paid' | 'failed';
+  payUrl?: string;
+};
+
+export type RefundRequest = Money & {id: string; chargeId: string};
+
+export type Refund = Money & {
+  id: string;
+  status: 'pending' | 'paid' | 'failed';
+};
+
+/** The payment gateway. The ids are ours, and make each call safe to repeat. */
+export type Payments = {
+  /** Null when the gateway refuses the credentials. */
+  account: (
+    credentials: Credentials,
+  ) => Promise<{name: string; readers: {id: string; label: string}[]} | null>;
+  putCharge: (
+    credentials: Credentials,
+    charge: ChargeRequest,
+  ) => Promise<Charge>;
+  getCharge: (credentials: Credentials, id: string) => Promise<Charge | null>;
+  cancelCharge: (
+    credentials: Credentials,
+    id: string,
+  ) => Promise<Charge | null>;
+  putRefund: (
+    credentials: Credentials,
+    refund: RefundRequest,
+  ) => Promise<Refund>;
+  getRefund: (credentials: Credentials, id: string) => Promise<Refund | null>;
+};

@@ -1,0 +1,3 @@
+export type Sms = {
+  send: (message: {to: string; text: string}) => Promise<void>;
+};

@@ -1,0 +1,108 @@
+import type {User} from '@ropeline/core/contract/accounts';
+import type {NewVenue, VenueChanges} from '@ropeline/core/contract/venues';
+import {spansCutoff} from '@ropeline/core/covers';
+import type {Actor} from '../accounts/authorize';
+import type {Db} from '../db/database';
+import {conflict} from '../http/errors';
+import type {Services} from '../services';
+import {changeVenue, lockVenue} from './lock';
+
+export const listMemberships = async (db: Db, user: User) => {
+  const rows = await db
+    .selectFrom('venues')
+    .innerJoin('members', 'members.venueId', 'venues.id')
+    .selectAll('venues')
+    .select(['members.id as memberId', 'role', 'displayName'])
+    .where('userId', '=', user.id)
+    .where('active', '=', true)
+    .orderBy('venues.name')
+    .execute();
+  return rows.map(({memberId, role, displayName, ...venue}) => ({
+    venue,
+    member: {
+      id: memberId,
+      venueId: venue.id,
+      userId: user.id,
+      role,
+      displayName,
+      active: true,
+    },
+  }));
+};
+
+export const createVenue = (
+  {db, clock}: Pick<Services, 'db' | 'clock'>,
+  user: User,
+  fields: NewVenue,
+) =>
+  db.transaction().execute(async trx => {
+    const venue = await trx
+      .insertInto('venues')
+      .values({...fields, createdAt: clock.now()})
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await trx
+      .insertInto('venueSequences')
+      .values({venueId: venue.id})
+      .execute();
+    await lockVenue(trx, venue.id);
+    const member = await trx
+      .insertInto('members')
+      .values({
+        venueId: venue.id,
+        userId: user.id,
+        role: 'owner',
+        displayName: user.name,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return {venue, member};
+  });
+
+/** A hold counts as well: its buyer is about to pay in this currency. */
+export const isCurrencyLocked = async (db: Db, venueId: string) => {
+  const anyOf = (table: 'sales' | 'ticketHolds') =>
+    db.selectFrom(table).select('venueId').where('venueId', '=', venueId);
+  return Boolean(
+    await anyOf('sales')
+      .unionAll(anyOf('ticketHolds'))
+      .limit(1)
+      .executeTakeFirst(),
+  );
+};
+
+export const editVenue = (
+  services: Services,
+  {venue}: Actor,
+  changes: VenueChanges,
+) =>
+  changeVenue(services, venue.id, async trx => {
+    const {name, currency, nightCutoff} = {...venue, ...changes};
+    if (
+      currency !== venue.currency &&
+      (await isCurrencyLocked(trx, venue.id))
+    ) {
+      throw conflict(
+        'currency_locked',
+        'The currency cannot change after the first sale.',
+      );
+    }
+    const windows = await trx
+      .selectFrom('coverSchedules')
+      .select(['fromTime', 'toTime'])
+      .where('venueId', '=', venue.id)
+      .execute();
+    const split = windows.find(window => spansCutoff(window, nightCutoff));
+    if (split) {
+      throw conflict(
+        'cover_spans_cutoff',
+        `The ${split.fromTime}–${split.toTime} cover would run past this cut-off. Change that cover first.`,
+      );
+    }
+    return trx
+      .updateTable('venues')
+      .set({...changes, name})
+      .where('id', '=', venue.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });

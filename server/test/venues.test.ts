@@ -1,0 +1,73 @@
+import {expect, test} from 'vitest';
+import {addCover, addEvent, addTicket} from '../../test/support/rows';
+import {FRIDAY, NEW_YORK} from '../../test/support/times';
+import {addUser, openVenue} from '../../test/support/venue';
+import {useServer} from './useServer';
+
+const server = useServer();
+
+test('the creator becomes owner, and the cut-off defaults to 06:00', async () => {
+  const user = await addUser(server);
+  await user.post('/venues', {
+    ...NEW_YORK,
+    name: 'Cellar',
+    nightCutoff: undefined,
+  });
+  expect(await user.get('/venues')).toMatchObject([
+    {venue: {name: 'Cellar', nightCutoff: '06:00'}, member: {role: 'owner'}},
+  ]);
+});
+
+test('each mistake is named at its field', async () => {
+  const user = await addUser(server);
+  const {status, body} = await user.call('POST', '/venues', {
+    name: 'a\0b',
+    timezone: 'Mars/Base',
+    currency: 'usd',
+    country: 'ZZ',
+    nightCutoff: '25:00',
+  });
+  expect(status).toBe(400);
+  expect(body.fields).toEqual({
+    name: 'characters',
+    timezone: 'required',
+    currency: 'required',
+    country: 'required',
+    nightCutoff: 'time',
+  });
+});
+
+test('the currency locks at the first Sale, and a new zone moves no stored night', async () => {
+  const club = await openVenue(server);
+  expect(await club.owner.patch('/venue', {currency: 'EUR'})).toMatchObject({
+    currency: 'EUR',
+  });
+  await addTicket(club, await addEvent(club));
+
+  expect(
+    (await club.owner.call('PATCH', '/venue', {currency: 'USD'})).body.code,
+  ).toBe('currency_locked');
+  await club.owner.patch('/venue', {
+    timezone: 'Asia/Tokyo',
+    nightCutoff: '04:00',
+  });
+  expect(await club.rows('sales')).toMatchObject([{night: FRIDAY}]);
+  expect(await club.rows('events')).toMatchObject([{night: FRIDAY}]);
+});
+
+test('a cut-off inside a cover window is refused', async () => {
+  const club = await openVenue(server);
+  await addCover(club);
+  expect(
+    (await club.owner.call('PATCH', '/venue', {nightCutoff: '01:00'})).body
+      .code,
+  ).toBe('cover_spans_cutoff');
+});
+
+test('the database refuses a door table written without the venue lock', async () => {
+  const club = await openVenue(server);
+  await addCover(club);
+  await expect(
+    server.db.deleteFrom('coverSchedules').execute(),
+  ).rejects.toThrow('venue lock');
+});
