@@ -1,0 +1,77 @@
+import {
+  createApi,
+  type BaseQueryFn,
+  type EndpointBuilder,
+} from '@reduxjs/toolkit/query/react';
+import type {
+  Route,
+  RouteInput,
+  RouteOutput,
+} from '@ropeline/core/contract/route';
+import type {AxiosRequestConfig} from 'axios';
+import type {Connection} from '../store/connectionSlice';
+import {ApiFailure, offlineFailure} from './failure';
+import {http, requestFor} from './http';
+
+type Send = BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure>;
+
+const send: Send = async (request, {type, signal, getState}) => {
+  const {connection} = getState() as {connection: Connection};
+  if (type === 'mutation' && !connection.online)
+    return {error: offlineFailure()};
+  try {
+    return {data: (await http.request<unknown>({...request, signal})).data};
+  } catch (error) {
+    if (error instanceof ApiFailure) return {error};
+    throw error;
+  }
+};
+
+// One tag for everything: any change refreshes whichever queries are open.
+const EVERYTHING = ['Everything'] as const;
+
+/** Each area injects its endpoints from a file beside this one. */
+export const api = createApi({
+  baseQuery: send,
+  tagTypes: EVERYTHING,
+  endpoints: () => ({}),
+});
+
+export const refreshQueries = () => api.util.invalidateTags([...EVERYTHING]);
+
+type Builder = EndpointBuilder<Send, (typeof EVERYTHING)[number], 'api'>;
+type Argument<R extends Route> = keyof RouteInput<R> extends never
+  ? void
+  : RouteInput<R>;
+
+export const query = <R extends Route>(build: Builder, route: R) =>
+  build.query<RouteOutput<R>, Argument<R>>({
+    query: input => requestFor(route, input),
+    providesTags: EVERYTHING,
+  });
+
+export const mutation = <R extends Route>(build: Builder, route: R) =>
+  build.mutation<RouteOutput<R>, Argument<R>>({
+    query: input => requestFor(route, input),
+    // A conflict means that what is on screen is out of date too.
+    invalidatesTags: (_result, error) =>
+      !error || error.status === 409 ? EVERYTHING : [],
+  });
+
+/** For a route that answers with `page()` and takes `after` in its query. */
+export const pagedQuery = <R extends Route>(build: Builder, route: R) =>
+  build.infiniteQuery<
+    RouteOutput<R> & {next: string | null},
+    Argument<R>,
+    string | null
+  >({
+    query: ({queryArg, pageParam}) => {
+      const request = requestFor(route, queryArg);
+      return {...request, params: {...request.params, after: pageParam}};
+    },
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: page => page.next,
+    },
+    providesTags: EVERYTHING,
+  });

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {themedStyles} from '../constants/palette';
+import {GUTTER} from '../constants/theme';
+import {useLayout} from '../utils/useLayout';
+
+type Props = {
+  list: ReactNode;
+  /** Left out on a narrow screen, where a row opens a screen of its own. */
+  detail: ReactNode;
+  /** False when the detail scrolls by itself. */
+  scroll?: boolean;
+};
+
+export const ListDetail = ({list, detail, scroll = true}: Props) => {
+  const styles = useStyles();
+  const {split} = useLayout();
+  return (
+    <View style={styles.panes}>
+      <View style={split ? styles.list : styles.onlyList}>{list}</View>
+      {split && (
+        <View style={styles.detail}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {detail}
+            </ScrollView>
+          ) : (
+            detail
+          )}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(palette => ({
+  panes: {flex: 1, flexDirection: 'row'},
+  onlyList: {flex: 1},
+  list: {
+    width: '35%',
+    minWidth: 320,
+    borderRightWidth: 1,
+    borderRightColor: palette.line,
+  },
+  detail: {flex: 1, backgroundColor: palette.panel},
+  content: {flexGrow: 1, gap: 20, padding: GUTTER},
+}));

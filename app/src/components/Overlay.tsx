@@ -1,0 +1,164 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {themedStyles} from '../constants/palette';
+import {GUTTER, radius, shadow} from '../constants/theme';
+import {IconButton} from './IconButton';
+import {Inline} from './Inline';
+import {Text} from './Text';
+
+export type OverlayProps = {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Buttons that stay in view. */
+  footer?: ReactNode;
+  /** False for a list, which then gets a fixed height and no gutter. */
+  scroll?: boolean;
+  children?: ReactNode;
+};
+
+type Props = OverlayProps & {placement: 'centre' | 'bottom'};
+
+/** What dialogs and sheets share. It is open for as long as it is rendered. */
+export const Overlay = ({
+  placement,
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: Props) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const atBottom = placement === 'bottom';
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          atBottom && styles.low,
+          {paddingTop: insets.top + GUTTER},
+        ]}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <View
+          style={[
+            styles.surface,
+            atBottom
+              ? [styles.sheet, {paddingBottom: insets.bottom}]
+              : styles.dialog,
+            !scroll && styles.tall,
+          ]}>
+          {atBottom && <View style={styles.handle} />}
+          <Inline style={styles.header}>
+            <View style={styles.fill}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" tone="secondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton
+              icon={X}
+              variant="quiet"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Inline>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const useStyles = themedStyles(palette => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.backdrop,
+  },
+  low: {justifyContent: 'flex-end'},
+  surface: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.sheet,
+    boxShadow: shadow.raised,
+  },
+  dialog: {
+    width: '90%',
+    maxWidth: 480,
+    marginBottom: GUTTER,
+    borderRadius: radius.card,
+  },
+  sheet: {
+    width: '100%',
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  tall: {height: 640},
+  handle: {
+    alignSelf: 'center',
+    width: 48,
+    height: 4,
+    marginTop: 8,
+    marginBottom: -4,
+    borderRadius: radius.round,
+    backgroundColor: palette.outline,
+  },
+  header: {
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
+  fill: {flex: 1},
+  content: {gap: 16, padding: GUTTER, paddingTop: 4},
+  footer: {
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: GUTTER,
+  },
+}));

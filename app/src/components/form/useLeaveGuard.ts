@@ -1,0 +1,25 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../useConfirm';
+
+export const useConfirmDiscard = () => {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      danger: true,
+    });
+};
+
+/** Asks before a screen with unsaved work is left. */
+export const useLeaveGuard = (unsaved: boolean) => {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  usePreventRemove(unsaved, async ({data}) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+};

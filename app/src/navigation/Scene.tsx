@@ -1,0 +1,30 @@
+import {can} from '@ropeline/core/permissions';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {PaletteContext} from '../constants/palette';
+import {doorPalette, officePalette} from '../constants/theme';
+import {CrashBoundary} from '../screens/Problems/CrashBoundary';
+import {ProblemScreen} from '../screens/Problems/ProblemScreen';
+import {useAppSelector} from '../store/hooks';
+import {selectMembership} from '../store/sessionSlice';
+import type {Declaration} from './declarations';
+
+type Props = {screen: Declaration; children: ReactNode};
+
+/** Applies a screen's declaration: its palette and who may open it. */
+export const Scene = ({screen: {door, permission}, children}: Props) => {
+  const role = useAppSelector(selectMembership)?.member.role;
+  const palette = door ? doorPalette : officePalette;
+  const allowed = !permission || (role && can(role, permission));
+  return (
+    <PaletteContext value={palette}>
+      <View style={[styles.scene, {backgroundColor: palette.page}]}>
+        <CrashBoundary>
+          {allowed ? children : <ProblemScreen problem="forbidden" />}
+        </CrashBoundary>
+      </View>
+    </PaletteContext>
+  );
+};
+
+const styles = StyleSheet.create({scene: {flex: 1}});

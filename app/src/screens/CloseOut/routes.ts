@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type CloseOutParams = Record<never, never>;
+
+export const closeOutScreens: AreaScreens<CloseOutParams> = {};

@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type CustomersParams = Record<never, never>;
+
+export const customersScreens: AreaScreens<CustomersParams> = {};

@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type DoorParams = {Door: undefined};
+
+export const doorScreens: Partial<AreaScreens<DoorParams>> = {};

@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type EventsParams = {Events: undefined};
+
+export const eventsScreens: Partial<AreaScreens<EventsParams>> = {};

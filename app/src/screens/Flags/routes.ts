@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type FlagsParams = Record<never, never>;
+
+export const flagsScreens: AreaScreens<FlagsParams> = {};

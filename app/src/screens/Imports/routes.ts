@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type ImportsParams = Record<never, never>;
+
+export const importsScreens: AreaScreens<ImportsParams> = {};

@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type PrintersParams = Record<never, never>;
+
+export const printersScreens: AreaScreens<PrintersParams> = {};

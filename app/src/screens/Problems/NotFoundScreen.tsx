@@ -1,0 +1,3 @@
+import {ProblemScreen} from './ProblemScreen';
+
+export const NotFoundScreen = () => <ProblemScreen problem="notFound" />;

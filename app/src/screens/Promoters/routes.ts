@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type PromotersParams = Record<never, never>;
+
+export const promotersScreens: AreaScreens<PromotersParams> = {};

@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type SalesParams = Record<never, never>;
+
+export const salesScreens: AreaScreens<SalesParams> = {};

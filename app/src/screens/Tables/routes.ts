@@ -1,0 +1,5 @@
+import type {AreaScreens} from '../../navigation/declarations';
+
+export type TablesParams = Record<never, never>;
+
+export const tablesScreens: AreaScreens<TablesParams> = {};

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const doorSlice = createSlice({
+  name: 'door',
+  initialState: {},
+  reducers: {},
+});

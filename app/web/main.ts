@@ -1,0 +1,4 @@
+import {mount} from './mount';
+import {browserDevice} from '../src/device/browser/browserDevice';
+
+mount(browserDevice);
