@@ -129,8 +129,11 @@ export const callApi = async <R extends Route>(
   input: RouteInput<R> | void,
   options?: CallOptions,
 ) => {
-  const response = await http.request<RouteOutput<R>>(
-    axios.mergeConfig(requestFor(route, input), options ?? {}),
-  );
+  const request = requestFor(route, input);
+  const response = await http.request<RouteOutput<R>>({
+    ...request,
+    ...options,
+    headers: {...request.headers, ...options?.headers},
+  });
   return response.data;
 };
