@@ -70,4 +70,4 @@ export const formatAmount = (amount: number, currency: string) => {
 
 /** Rounded once, half up, in integers. */
 export const percentOf = (amount: number, percent: number) =>
-  Math.floor((amount * percent + 50) / 100);
+  Number((BigInt(amount) * BigInt(percent) + 50n) / 100n);

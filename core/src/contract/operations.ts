@@ -79,6 +79,11 @@ export const operation = z.discriminatedUnion('kind', [
     item: saleItem,
     promotionId: id.nullish(),
     amountCents: amount.describe('The cash that was taken.'),
+    replaces: id
+      .nullish()
+      .describe(
+        'A card Sale whose result never came. The server cancels or refunds it.',
+      ),
     // What the phone showed and printed. Left out, the server's own prices.
     priceMenCents: amount.optional(),
     priceWomenCents: amount.optional(),

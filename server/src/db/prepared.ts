@@ -2,6 +2,7 @@ import {
   CompiledQuery,
   type PostgresPool,
   type PostgresPoolClient,
+  type RawBuilder,
 } from 'kysely';
 import type pg from 'pg';
 import type {Db} from './database';
@@ -22,6 +23,11 @@ export const runPrepared = async <Row>(
   return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
 };
 
+export const executePrepared = <Row>(db: Db, query: RawBuilder<Row>) => {
+  const {sql, parameters} = query.compile(db);
+  return runPrepared<Row>(db, sql, [...parameters]);
+};
+
 /** Kysely sends every statement unnamed. This names those of `runPrepared`. */
 export const withPreparedStatements = (pool: pg.Pool): PostgresPool => ({
   end: () => pool.end(),
@@ -31,6 +37,9 @@ export const withPreparedStatements = (pool: pg.Pool): PostgresPool => ({
       typeof text === 'string'
         ? client.query({name: statementNames.get(text), text, values})
         : client.query(text);
-    return {query, release: () => client.release()} as PostgresPoolClient;
+    return {
+      query,
+      release: () => client.release(),
+    } as unknown as PostgresPoolClient;
   },
 });

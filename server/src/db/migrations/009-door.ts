@@ -72,6 +72,14 @@ create index on passages (venue_id, night, id);
 create trigger stamp before insert or update on passages
   for each row execute function stamp_row();
 
+create table member_syncs (
+  venue_id uuid not null,
+  member_id uuid not null,
+  synced_at timestamptz not null,
+  primary key (venue_id, member_id),
+  foreign key (venue_id, member_id) references members (venue_id, id)
+);
+
 create table flags (
   id uuid not null default gen_random_uuid(),
   venue_id uuid not null,

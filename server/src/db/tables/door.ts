@@ -26,6 +26,7 @@ export type DoorTables = {
       undone: Generated<boolean>;
       undoneBy: string | null;
     };
+  memberSyncs: {venueId: string; memberId: string; syncedAt: Timestamp};
   passages: StampedRow & Happening & {delta: number};
   flags: VenueRow &
     Happening & {
