@@ -13,7 +13,8 @@ const worklets = (): Plugin => ({
   transform: {
     filter: {
       id: /(\/app\/src\/.*\.tsx?|\/react-native-(gesture-handler|reanimated|worklets)\/.*\.js)$/,
-      code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)['"]|\buse(AnimatedStyle|DerivedValue)\(/,
+      // A browser has one thread, so only these hooks need what the plugin adds.
+      code: /\buse(Animated\w+|DerivedValue|\w+Gesture|Handler)\(/,
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {

@@ -18,3 +18,12 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/*
+ * Screens beneath the open one keep their layout, so that a list keeps its
+ * place, and are out of the Tab key's reach.
+ */
+main [aria-hidden='true']:has([tabindex]) {
+  display: flex !important;
+  visibility: hidden;
+}

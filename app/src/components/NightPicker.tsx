@@ -3,6 +3,7 @@ import {addNights} from '@ropeline/core/nights';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {themedStyles, usePalette} from '../constants/palette';
 import {radius} from '../constants/theme';
@@ -10,11 +11,9 @@ import {useDevice} from '../device/useDevice';
 import {useTonight} from '../store/clock';
 import {useFormat} from '../store/useFormat';
 import {joinDetails} from '../utils/format';
-import {Chip} from './Chip';
 import {IconButton} from './IconButton';
 import {Inline} from './Inline';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 type Props = {night: string; onChange: (night: string) => void};
 
@@ -56,12 +55,12 @@ export const NightPicker = ({night, onChange}: Props) => {
         </Inline>
       </DatePicker>
       {night !== tonight && (
-        <Touchable
-          aria-label={t('common.night.backToTonight')}
+        <IconButton
+          icon={Undo}
+          variant="quiet"
+          label={t('common.night.backToTonight')}
           onPress={() => onChange(tonight)}
-          style={styles.tonight}>
-          <Chip tone="amber" label={t('common.night.tonight')} />
-        </Touchable>
+        />
       )}
       <IconButton
         icon={ChevronRight}
@@ -82,5 +81,4 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   night: {justifyContent: 'center'},
-  tonight: {minHeight: palette.target, justifyContent: 'center'},
 }));

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -57,10 +58,11 @@ export const Overlay = ({
           atBottom && styles.low,
           {paddingTop: insets.top + GUTTER},
         ]}>
-        <View
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
+          onPress={() => onClose()}
         />
         <View
           style={[

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {themedStyles, usePalette} from '../constants/palette';
 import {radius, shadow} from '../constants/theme';
+import {useLayout} from '../utils/useLayout';
 import {IconBadge} from './IconBadge';
 import {Inline} from './Inline';
 import {Text} from './Text';
@@ -22,7 +23,7 @@ type Props = {
 };
 
 // A seven-figure amount has to fit half of a small phone.
-const sizeFor = ({length}: string) =>
+const sizeFor = (length: number) =>
   length <= 7 ? 'display' : length <= 10 ? 'heading' : 'strong';
 
 export const Tile = ({
@@ -36,6 +37,7 @@ export const Tile = ({
   const {t} = useTranslation();
   const styles = useStyles();
   const {secondary} = usePalette();
+  const {rail} = useLayout();
   const spoken = t('common.labelled', {
     label,
     value: detail ? `${value}, ${detail}` : value,
@@ -44,16 +46,19 @@ export const Tile = ({
     <>
       <Inline gap={8}>
         <IconBadge icon={icon} />
-        <Text variant="small" numberOfLines={2} style={styles.fill}>
+        <Text variant="small" numberOfLines={2} style={styles.words}>
           {label}
         </Text>
       </Inline>
       <View>
-        <Text variant={sizeFor(value)} figures style={styles.value}>
+        <Text
+          variant={sizeFor(value.length - (rail ? 3 : 0))}
+          figures
+          style={styles.value}>
           {value}
         </Text>
         <Inline gap={4}>
-          <Text variant="caption" tone="secondary" figures style={styles.fill}>
+          <Text variant="caption" tone="secondary" figures style={styles.words}>
             {detail}
           </Text>
           {onPress && <ChevronRight size={16} color={secondary} />}
@@ -85,6 +90,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: shadow.resting,
   },
-  fill: {flex: 1, fontWeight: '500'},
+  words: {flex: 1, fontWeight: '500', lineHeight: 16},
   value: {fontWeight: '700', lineHeight: 34},
 }));

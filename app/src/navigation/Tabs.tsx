@@ -7,7 +7,6 @@ import {homeTabOf, useEntries} from './entries';
 import {Scene} from './Scene';
 import {memberScreens} from './screens';
 import {TabBar} from './TabBar';
-import {tabOptions} from './tabOptions';
 
 const Tab = createBottomTabNavigator();
 const tabs = memberScreens.filter(({name}) => TAB_NAMES.includes(name));
@@ -20,7 +19,7 @@ export const Tabs = () => {
     <Tab.Navigator
       initialRouteName={home}
       backBehavior="initialRoute"
-      screenOptions={tabOptions}
+      screenOptions={{headerShown: false}}
       tabBar={({state}) =>
         !rail && <TabBar current={state.routes[state.index]?.name} />
       }>

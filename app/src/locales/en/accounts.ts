@@ -18,7 +18,7 @@ export const accounts = {
   },
   signIn: {
     title: 'Sign in',
-    message: 'Use the e-mail address that your venue knows.',
+    message: 'Welcome back. The night is waiting.',
     forgot: 'Forgot your password?',
     expired: 'You were signed out. Sign in again to carry on.',
   },

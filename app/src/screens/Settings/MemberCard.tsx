@@ -23,12 +23,14 @@ export const MemberCard = ({children}: PropsWithChildren) => {
           <Text variant="small" tone="secondary" numberOfLines={1}>
             {email}
           </Text>
+          <Inline>
+            <Chip tone="amber" label={t(`common.roles.${role}`)} />
+          </Inline>
         </View>
-        <Chip tone="amber" label={t(`common.roles.${role}`)} />
       </Inline>
       {children}
     </Card>
   );
 };
 
-const styles = StyleSheet.create({words: {flex: 1}});
+const styles = StyleSheet.create({words: {flex: 1, gap: 4}});
