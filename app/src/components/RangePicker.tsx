@@ -1,0 +1,168 @@
+import {nightRange, type NightRange} from '@ropeline/core/contract/reports';
+import {presetRanges, RANGE_PRESETS} from '@ropeline/core/ranges';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {themedStyles, usePalette} from '../constants/palette';
+import {radius} from '../constants/theme';
+import {useTonight} from '../store/clock';
+import {useFormat} from '../store/useFormat';
+import {Button} from './Button';
+import {Columns} from './Columns';
+import {DateTimeBox} from './form/DateTimeBox';
+import {Inline} from './Inline';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+type Props = {range: NightRange; onChange: (range: NightRange) => void};
+
+const usePresets = ({from, to}: NightRange) => {
+  const ranges = presetRanges(useTonight());
+  const chosen = RANGE_PRESETS.find(
+    preset => ranges[preset].from === from && ranges[preset].to === to,
+  );
+  return {ranges, chosen};
+};
+
+/** Picks a run of nights: a preset, or a first and a last night. */
+export const RangePicker = ({range, onChange}: Props) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {accentText, secondary} = usePalette();
+  const format = useFormat();
+  const {chosen} = usePresets(range);
+  const [open, setOpen] = useState(false);
+  const dates =
+    range.from === range.to
+      ? format.date(range.from)
+      : t('reports.range.span', {
+          from: format.date(range.from),
+          to: format.date(range.to),
+        });
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('common.labelled', {
+          label: t('reports.range.title'),
+          value: dates,
+        })}
+        aria-expanded={open}
+        onPress={() => setOpen(true)}
+        style={styles.picker}>
+        <CalendarRange size={18} color={accentText} />
+        <Inline wrap gap={0} style={styles.words}>
+          <Text variant="strong">
+            {chosen ? t(`reports.range.presets.${chosen}`) : dates}
+          </Text>
+          {chosen && (
+            <Text variant="caption" tone="secondary">
+              {dates}
+            </Text>
+          )}
+        </Inline>
+        <ChevronDown size={20} color={secondary} />
+      </Touchable>
+      {open && (
+        <RangeSheet
+          range={range}
+          onClose={() => setOpen(false)}
+          onChange={picked => {
+            setOpen(false);
+            onChange(picked);
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+const RangeSheet = ({
+  range,
+  onChange,
+  onClose,
+}: Props & {onClose: () => void}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {ranges, chosen} = usePresets(range);
+  const [from, setFrom] = useState<string | null>(range.from);
+  const [to, setTo] = useState<string | null>(range.to);
+  const typed = nightRange.safeParse({from, to});
+  const errorAt = (field: keyof NightRange) => {
+    const issue = typed.error?.issues.find(({path}) => path[0] === field);
+    if (!issue) return undefined;
+    return t(
+      issue.message === 'date' ? 'validation.date' : 'reports.range.backwards',
+    );
+  };
+
+  return (
+    <Sheet
+      title={t('reports.range.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('reports.range.apply')}
+          disabled={!typed.success}
+          onPress={() => typed.success && onChange(typed.data)}
+        />
+      }>
+      <Inline
+        wrap
+        gap={8}
+        role="radiogroup"
+        aria-label={t('reports.range.quick')}>
+        {RANGE_PRESETS.map(preset => (
+          <Touchable
+            key={preset}
+            role="radio"
+            aria-checked={preset === chosen}
+            onPress={() => onChange(ranges[preset])}
+            style={[styles.preset, preset === chosen && styles.chosen]}>
+            <Text
+              variant="label"
+              tone={preset === chosen ? 'onAccent' : 'primary'}>
+              {t(`reports.range.presets.${preset}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Inline>
+      <Columns minWidth={150} max={2} gap={12}>
+        <DateTimeBox
+          mode="date"
+          label={t('reports.range.from')}
+          value={from}
+          error={errorAt('from')}
+          onChange={setFrom}
+        />
+        <DateTimeBox
+          mode="date"
+          label={t('reports.range.to')}
+          value={to}
+          error={errorAt('to')}
+          onChange={setTo}
+        />
+      </Columns>
+    </Sheet>
+  );
+};
+
+const useStyles = themedStyles(palette => {
+  const pill = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 16,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  } as const;
+  return {
+    picker: {...pill, gap: 8, minHeight: 50},
+    words: {flex: 1, columnGap: 8},
+    preset: {...pill, minHeight: palette.target},
+    chosen: {borderColor: palette.accent, backgroundColor: palette.accent},
+  };
+});
