@@ -3,6 +3,7 @@ create table events (
   id uuid primary key default gen_random_uuid(),
   venue_id uuid not null references venues,
   name text not null,
+  search_text text not null default '',
   description text not null default '',
   night date not null,
   starts_at timestamptz not null,
@@ -12,6 +13,7 @@ create table events (
   unique (venue_id, id)
 );
 create index on events (venue_id, night);
+create index on events (venue_id, starts_at, id);
 create index on events (venue_id, ends_at);
 create trigger stamp after insert or update or delete on events
   for each row execute function stamp_set();
@@ -28,9 +30,9 @@ create table ticket_types (
   sale_start timestamptz,
   sale_end timestamptz check (sale_end > sale_start),
   unique (venue_id, id),
+  unique (event_id, id),
   foreign key (venue_id, event_id) references events (venue_id, id) on delete cascade
 );
-create index on ticket_types (event_id);
 create trigger stamp after insert or update or delete on ticket_types
   for each row execute function stamp_set();
 
@@ -75,7 +77,7 @@ create table tickets (
   primary key (venue_id, id),
   unique (code_hash, event_id),
   foreign key (venue_id, event_id) references events (venue_id, id),
-  foreign key (venue_id, ticket_type_id) references ticket_types (venue_id, id),
+  foreign key (event_id, ticket_type_id) references ticket_types (event_id, id),
   foreign key (venue_id, customer_id) references customers,
   foreign key (venue_id, checked_in_by) references members (venue_id, id),
   foreign key (venue_id, promoter_member_id) references members (venue_id, id)
@@ -83,6 +85,8 @@ create table tickets (
 create unique index on tickets (code) where origin <> 'import';
 create index on tickets (venue_id, seq);
 create index on tickets (event_id, id);
+create index on tickets (event_id, created_at, id);
+create index on tickets (event_id, status, created_at, id);
 create index on tickets (sale_id) where sale_id is not null;
 create index on tickets (order_id) where order_id is not null;
 create index on tickets (customer_id) where customer_id is not null;
@@ -108,4 +112,78 @@ begin
 end $$;
 create trigger count_returned after update on tickets for each row
   when (new.takes_stock <> old.takes_stock) execute function count_returned_ticket();
+
+-- Each ticket type's figures, apart from ticket_types so that a scan sends no
+-- set to the doors. The row without a type counts an event's imported tickets.
+create table ticket_tallies (
+  venue_id uuid not null,
+  event_id uuid not null,
+  ticket_type_id uuid,
+  sold int not null default 0,
+  comps int not null default 0,
+  scanned int not null default 0,
+  refunded int not null default 0,
+  revenue_cents bigint not null default 0,
+  foreign key (venue_id, event_id) references events (venue_id, id),
+  foreign key (event_id, ticket_type_id) references ticket_types (event_id, id)
+) with (fillfactor = 20);
+create unique index on ticket_tallies (event_id, coalesce(ticket_type_id, event_id));
+
+create function tally_tickets(added tickets[], removed tickets[]) returns void
+language plpgsql as $$
+begin
+  insert into ticket_tallies as t
+    (venue_id, event_id, ticket_type_id, sold, comps, scanned, refunded)
+  select venue_id, event_id, ticket_type_id,
+    sum(sign * takes_stock::int),
+    sum(sign * (takes_stock and origin = 'comp')::int),
+    sum(sign * (checked_in_at is not null)::int),
+    sum(sign * (status = 'refunded')::int)
+  from (
+    select 1 as sign, * from unnest(added) union all select -1, * from unnest(removed)
+  ) changed
+  group by 1, 2, 3
+  on conflict (event_id, coalesce(ticket_type_id, event_id)) do update set
+    sold = t.sold + excluded.sold,
+    comps = t.comps + excluded.comps,
+    scanned = t.scanned + excluded.scanned,
+    refunded = t.refunded + excluded.refunded;
+end $$;
+
+create function tally_new_tickets() returns trigger language plpgsql as $$
+begin
+  perform tally_tickets(array(select added::tickets from added), '{}');
+  return null;
+end $$;
+create trigger tally_new after insert on tickets referencing new table as added
+  for each statement execute function tally_new_tickets();
+
+create function tally_changed_tickets() returns trigger language plpgsql as $$
+begin
+  perform tally_tickets(
+    array(select added::tickets from added), array(select removed::tickets from removed));
+  return null;
+end $$;
+create trigger tally_changed after update on tickets
+  referencing old table as removed new table as added
+  for each statement execute function tally_changed_tickets();
+
+-- These two are triggers of the sales table.
+create function tally_new_sales() returns trigger language plpgsql as $$
+begin
+  insert into ticket_tallies as t (venue_id, event_id, ticket_type_id, revenue_cents)
+  select venue_id, event_id, ticket_type_id, sum(amount_cents * (status = 'paid')::int)
+  from added where ticket_type_id is not null group by 1, 2, 3
+  on conflict (event_id, coalesce(ticket_type_id, event_id)) do update set
+    revenue_cents = t.revenue_cents + excluded.revenue_cents;
+  return null;
+end $$;
+
+create function tally_settled_sale() returns trigger language plpgsql as $$
+begin
+  update ticket_tallies set revenue_cents = revenue_cents
+    + new.amount_cents * ((new.status = 'paid')::int - (old.status = 'paid')::int)
+  where event_id = new.event_id and ticket_type_id = new.ticket_type_id;
+  return null;
+end $$;
 `;

@@ -5,6 +5,7 @@ import type {StampedRow, Timestamp, VenueRow} from './columns';
 export type EventTables = {
   events: VenueRow & {
     name: string;
+    searchText: Generated<string>;
     description: Generated<string>;
     night: string;
     startsAt: Timestamp;
@@ -49,5 +50,15 @@ export type EventTables = {
     promoterMemberId: string | null;
     createdAt: Timestamp;
     takesStock: GeneratedAlways<boolean>;
+  };
+  ticketTallies: {
+    venueId: string;
+    eventId: string;
+    ticketTypeId: string | null;
+    sold: GeneratedAlways<number>;
+    comps: GeneratedAlways<number>;
+    scanned: GeneratedAlways<number>;
+    refunded: GeneratedAlways<number>;
+    revenueCents: GeneratedAlways<number>;
   };
 };
