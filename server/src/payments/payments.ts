@@ -1,6 +1,10 @@
 export type Credentials = {accountId: string; key: string};
 
-type Money = {amountCents: number; currency: string};
+export type Reader = {id: string; label: string};
+
+export type GatewayStatus = 'pending' | 'paid' | 'failed';
+
+export type Money = {amountCents: number; currency: string};
 
 export type ChargeRequest = Money & {id: string; description: string} & (
     {readerId: string} | {returnUrl: string}
@@ -8,7 +12,7 @@ export type ChargeRequest = Money & {id: string; description: string} & (
 
 export type Charge = Money & {
   id: string;
-  status: 'pending' | 'paid' | 'failed';
+  status: GatewayStatus;
   payUrl?: string;
 };
 
@@ -16,7 +20,7 @@ export type RefundRequest = Money & {id: string; chargeId: string};
 
 export type Refund = Money & {
   id: string;
-  status: 'pending' | 'paid' | 'failed';
+  status: GatewayStatus;
 };
 
 /** The payment gateway. The ids are ours, and make each call safe to repeat. */
@@ -24,7 +28,7 @@ export type Payments = {
   /** Null when the gateway refuses the credentials. */
   account: (
     credentials: Credentials,
-  ) => Promise<{name: string; readers: {id: string; label: string}[]} | null>;
+  ) => Promise<{name: string; readers: Reader[]} | null>;
   putCharge: (
     credentials: Credentials,
     charge: ChargeRequest,

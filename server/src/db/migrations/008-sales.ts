@@ -28,11 +28,17 @@ create table sales (
   refunded_by uuid,
   refund_night date,
   refund_reason text,
+  refund_drawer_id uuid,
+  -- Set while a card refund is unconfirmed, and the Sale is still paid.
+  refund_status text check (refund_status in ('pending', 'failed')),
+  -- The card that this cash stands in for. That Sale may come later, or never.
+  replaces_sale_id uuid,
   seq bigint not null,
   primary key (venue_id, id),
   foreign key (venue_id, promotion_id) references promotions,
   foreign key (venue_id, member_id) references members (venue_id, id),
   foreign key (venue_id, refunded_by) references members (venue_id, id),
+  foreign key (venue_id, refund_drawer_id) references members (venue_id, id),
   foreign key (venue_id, event_id) references events (venue_id, id),
   foreign key (venue_id, ticket_type_id) references ticket_types (venue_id, id),
   foreign key (venue_id, entry_id) references guest_entries,
@@ -42,6 +48,8 @@ create index on sales (venue_id, night, created_at, id);
 create index on sales (venue_id, seq) where member_id is not null;
 create index on sales (event_id) where event_id is not null;
 create index on sales (customer_id) where customer_id is not null;
+create index on sales (venue_id, replaces_sale_id) where replaces_sale_id is not null;
+create index on sales (created_at) where status = 'pending';
 create trigger stamp before insert or update on sales
   for each row execute function stamp_row();
 

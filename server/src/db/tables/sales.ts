@@ -3,8 +3,19 @@ import type {
   SaleKind,
   SaleStatus,
 } from '@ropeline/core/contract/enums';
-import type {Generated} from 'kysely';
-import type {StampedRow, Timestamp} from './columns';
+import type {RefundStatus} from '@ropeline/core/contract/refunds';
+import type {OrderLine} from '@ropeline/core/orders';
+import type {Generated, JSONColumnType} from 'kysely';
+import type {GatewayStatus, Reader} from '../../payments/payments';
+import type {StampedRow, Timestamp, VenueRow} from './columns';
+
+type GatewayRow = VenueRow & {
+  amountCents: number;
+  currency: string;
+  status: Generated<GatewayStatus>;
+  checkAt: Timestamp;
+  createdAt: Timestamp;
+};
 
 export type SaleTables = {
   sales: StampedRow & {
@@ -32,5 +43,43 @@ export type SaleTables = {
     refundedBy: string | null;
     refundNight: string | null;
     refundReason: string | null;
+    refundDrawerId: string | null;
+    refundStatus: RefundStatus | null;
+    replacesSaleId: string | null;
+  };
+  paymentAccounts: {
+    venueId: string;
+    accountId: string;
+    sealedKey: string;
+    name: string;
+    readers: JSONColumnType<Reader[]>;
+  };
+  charges: GatewayRow & {
+    accountId: string;
+    saleId: string | null;
+    orderId: string | null;
+    description: string;
+    readerId: string | null;
+    payUrl: string | null;
+    cancelAt: Timestamp;
+  };
+  refunds: GatewayRow & {chargeId: string; saleId: string | null};
+  eventRefunds: {venueId: string; eventId: string; memberId: string};
+  orders: VenueRow & {
+    eventId: string;
+    submission: string;
+    origin: 'presale' | 'comp';
+    status: 'pending' | 'issued' | 'failed' | 'returned';
+    lines: JSONColumnType<OrderLine[]>;
+    buyerName: string;
+    buyerEmail: string | null;
+    buyerPhone: string | null;
+    customerId: string | null;
+    promoterMemberId: string | null;
+    networkAddress: string | null;
+    heldUntil: Timestamp;
+    mailDueAt: Timestamp | null;
+    mailAttempts: Generated<number>;
+    createdAt: Timestamp;
   };
 };
