@@ -45,6 +45,10 @@ create table sales (
   foreign key (venue_id, customer_id) references customers
 );
 create index on sales (venue_id, night, created_at, id);
+create index on sales (venue_id, night, kind, created_at, id);
+create index on sales (venue_id, night, created_at, id) where status <> 'paid';
+create index on sales (member_id, night, created_at, id) where member_id is not null;
+create index on sales (ticket_type_id) where ticket_type_id is not null;
 create index on sales (venue_id, seq) where member_id is not null;
 create index on sales (event_id) where event_id is not null;
 create index on sales (customer_id) where customer_id is not null;
@@ -89,4 +93,10 @@ begin
 end $$;
 create trigger count_settled after update on sales for each row
   when (new.status <> old.status) execute function count_settled_sale();
+
+create trigger tally_new after insert on sales referencing new table as added
+  for each statement execute function tally_new_sales();
+create trigger tally_settled after update on sales for each row
+  when (new.status <> old.status and new.ticket_type_id is not null)
+  execute function tally_settled_sale();
 `;
