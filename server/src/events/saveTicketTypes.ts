@@ -1,0 +1,167 @@
+import {
+  isInOrder,
+  MAX_TICKET_TYPES,
+  type ListedTicketType,
+  type TicketTypeChanges,
+} from '@ropeline/core/contract/events';
+import type {Actor} from '../accounts/authorize';
+import {recordActivity} from '../activity/recordActivity';
+import {isRejectedData, type Db} from '../db/database';
+import {conflict, found, invalid} from '../http/errors';
+import {findEvent, type EventRow} from './readEvents';
+import {lockStock} from './stock';
+
+/** A change to one event, under the venue lock. */
+type Edit = {trx: Db; actor: Actor; event: EventRow};
+
+export const typesOfEvent = (trx: Db, eventId: string) =>
+  trx
+    .selectFrom('ticketTypes')
+    .selectAll()
+    .where('eventId', '=', eventId)
+    .orderBy('position')
+    .execute();
+
+export const openEdit = async (
+  trx: Db,
+  actor: Actor,
+  eventId: string,
+): Promise<Edit> => {
+  const event = await findEvent(trx, actor, eventId);
+  if (event.status === 'cancelled')
+    throw conflict(
+      'event_cancelled',
+      'This event is cancelled. Copy it to another night instead.',
+    );
+  return {trx, actor, event};
+};
+
+/** Checkout holds stock without the venue lock, so the types need their own. */
+const lockTypes = async ({trx, actor, event}: Edit) => {
+  const types = await typesOfEvent(trx, event.id);
+  const ids = types.map(type => type.id);
+  const stock = await lockStock(trx, actor.venue.id, ids, actor.now);
+  return types.map(type => ({
+    ...type,
+    held: found(stock.find(({id}) => id === type.id)).held,
+  }));
+};
+type LockedType = Awaited<ReturnType<typeof lockTypes>>[number];
+
+const assertCoversSales = (
+  {name, quantity, soldCount, held}: LockedType,
+  newQuantity: number,
+  field: string,
+) => {
+  // Offline doors may have oversold it, which must not block other edits.
+  if (newQuantity < Math.min(quantity, soldCount + held))
+    throw conflict(
+      'below_sold',
+      `${name} has ${soldCount} sold${held > 0 ? ` and ${held} in checkout` : ''}, so its quantity cannot go below ${soldCount + held}.`,
+      {[field]: 'belowSold'},
+    );
+};
+
+const saveType = async (
+  {trx, actor, event}: Edit,
+  before: LockedType | undefined,
+  type: ListedTicketType & {position: number},
+  fieldPrefix = '',
+) => {
+  const {name, priceCents, quantity, position} = type;
+  const {saleStart = null, saleEnd = null} = type;
+  const values = {name, priceCents, quantity, position, saleStart, saleEnd};
+  if (!isInOrder(saleStart, saleEnd))
+    throw invalid({[`${fieldPrefix}saleEnd`]: 'endBeforeStart'});
+  if (!before)
+    return trx
+      .insertInto('ticketTypes')
+      .values({...values, venueId: event.venueId, eventId: event.id})
+      .returning(['id', 'eventId'])
+      .executeTakeFirstOrThrow();
+
+  assertCoversSales(before, quantity, `${fieldPrefix}quantity`);
+  if (priceCents !== before.priceCents && event.status !== 'draft')
+    await recordActivity(trx, actor, {
+      kind: 'ticket_price',
+      eventName: event.name,
+      typeName: name,
+      fromCents: before.priceCents,
+      toCents: priceCents,
+    });
+  await trx
+    .updateTable('ticketTypes')
+    .set(values)
+    .where('id', '=', before.id)
+    .execute();
+  return before;
+};
+
+const removeType = async ({trx, actor}: Edit, {id, name}: LockedType) => {
+  await trx
+    .deleteFrom('ticketHolds')
+    .where('ticketTypeId', '=', id)
+    .where('expiresAt', '<=', actor.now.toISOString())
+    .execute();
+  try {
+    await trx.deleteFrom('ticketTypes').where('id', '=', id).execute();
+  } catch (error) {
+    if (!isRejectedData(error)) throw error;
+    throw conflict(
+      'type_has_sales',
+      `${name} has orders, so it cannot be removed. End its sale instead.`,
+    );
+  }
+};
+
+export const replaceTypes = async (edit: Edit, listed: ListedTicketType[]) => {
+  const unlisted = new Map(
+    (await lockTypes(edit)).map(type => [type.id, type]),
+  );
+  for (const [position, type] of listed.entries()) {
+    const before = type.id ? found(unlisted.get(type.id)) : undefined;
+    if (before) unlisted.delete(before.id);
+    await saveType(
+      edit,
+      before,
+      {...type, position},
+      `ticketTypes.${position}.`,
+    );
+  }
+  for (const type of unlisted.values()) await removeType(edit, type);
+};
+
+export const addType = async (
+  trx: Db,
+  actor: Actor,
+  eventId: string,
+  type: ListedTicketType,
+) => {
+  const edit = await openEdit(trx, actor, eventId);
+  const position = (await typesOfEvent(trx, eventId)).length;
+  if (position >= MAX_TICKET_TYPES)
+    throw conflict(
+      'too_many_types',
+      `An event can have ${MAX_TICKET_TYPES} ticket types at most.`,
+    );
+  return saveType(edit, undefined, {...type, position});
+};
+
+export const editType = async (
+  trx: Db,
+  actor: Actor,
+  id: string,
+  changes: TicketTypeChanges,
+) => {
+  const {eventId} = found(
+    await trx
+      .selectFrom('ticketTypes')
+      .select('eventId')
+      .where('venueId', '=', actor.venue.id)
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  const edit = await openEdit(trx, actor, eventId);
+  const before = found((await lockTypes(edit)).find(type => type.id === id));
+  return saveType(edit, before, {...before, ...changes});
+};

@@ -1,0 +1,71 @@
+import {id, instant} from '@ropeline/core/contract/fields';
+import type {SaleQuery} from '@ropeline/core/contract/sales';
+import {nightOf} from '@ropeline/core/nights';
+import {can} from '@ropeline/core/permissions';
+import {sql} from 'kysely';
+import type {Actor} from '../accounts/authorize';
+import type {Db} from '../db/database';
+import {afterKey, PAGE_LIMIT, toPage} from '../db/pages';
+import {found} from '../http/errors';
+
+// Names are read in subqueries, which run only for the rows of the page.
+const lookUp = (table: string, column: string, key: string) =>
+  sql<string | null>`(
+    select ${sql.ref(column)} from ${sql.table(table)}
+    where venue_id = sales.venue_id and id = ${sql.ref(`sales.${key}`)}
+  )`;
+
+const salesSeenBy = (db: Db, {venue, member}: Actor) =>
+  db
+    .selectFrom('sales')
+    .selectAll()
+    .select([
+      'id as localId',
+      lookUp('promotions', 'name', 'promotionId').as('promotionName'),
+      lookUp('members', 'displayName', 'memberId').as('memberName'),
+      lookUp('events', 'name', 'eventId').as('eventName'),
+      lookUp('ticketTypes', 'name', 'ticketTypeId').as('typeName'),
+      sql<string | null>`coalesce(
+        ${lookUp('guestEntries', 'name', 'entryId')},
+        (select buyer_name from tickets where sale_id = sales.id and origin = 'presale' limit 1)
+      )`.as('guestName'),
+    ])
+    .where('venueId', '=', venue.id)
+    .$if(!can(member.role, 'sales.all'), query =>
+      query.where('memberId', '=', member.id),
+    );
+
+export const listSales = async (
+  db: Db,
+  actor: Actor,
+  {night = nightOf(actor.now, actor.venue), after, ...filters}: SaleQuery,
+) =>
+  toPage(
+    await salesSeenBy(db, actor)
+      .where(eb => eb.and({night, ...filters}))
+      .where(afterKey(after, {createdAt: instant, id}, 'desc'))
+      .orderBy('createdAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(PAGE_LIMIT)
+      .execute(),
+    sale => [sale.createdAt, sale.id],
+  );
+
+export const readSale = async (db: Db, actor: Actor, saleId: string) => {
+  const sale = found(
+    await salesSeenBy(db, actor)
+      .select(
+        lookUp('members', 'displayName', 'refundedBy').as('refundedByName'),
+      )
+      .where('id', '=', saleId)
+      .executeTakeFirst(),
+  );
+  const tickets = await db
+    .selectFrom('tickets')
+    .select(['id', 'code', 'status'])
+    .where('venueId', '=', actor.venue.id)
+    .where('saleId', '=', saleId)
+    .orderBy('code')
+    .execute();
+  return {...sale, tickets};
+};
