@@ -13,6 +13,7 @@ create table customers (
   primary key (venue_id, id),
   unique (venue_id, phone)
 );
+create index on customers (venue_id, search_text, id) where erased_at is null;
 create index on customers using gin (search_text gin_trgm_ops);
 
 create table customer_marks (

@@ -18,6 +18,9 @@ create table reservations (
   night date not null,
   time time not null,
   hold tstzrange not null check (not isempty(hold)),
+  starts_at timestamptz not null generated always as (lower(hold)) stored,
+  ends_at timestamptz not null generated always as (upper(hold)) stored,
+  until_closing boolean not null default false,
   customer_id uuid not null,
   name text not null,
   phone text,
@@ -32,6 +35,7 @@ create table reservations (
   -- What an undone arrival returns the status to.
   seated_from text check (seated_from in ('booked', 'confirmed')),
   note text not null default '',
+  local_id uuid,
   created_at timestamptz not null,
   seq bigint not null,
   primary key (venue_id, id),
@@ -41,7 +45,9 @@ create table reservations (
   constraint one_party_per_table exclude using gist (table_id with =, hold with &&)
     where (status in ('booked', 'confirmed', 'seated'))
 );
-create index on reservations (venue_id, night);
+create index on reservations (venue_id, night, starts_at, id);
+create index on reservations (table_id, night);
+create unique index on reservations (venue_id, local_id) where local_id is not null;
 create index on reservations (customer_id);
 create trigger stamp before insert or update on reservations
   for each row execute function stamp_row();

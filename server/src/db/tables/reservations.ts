@@ -1,5 +1,5 @@
 import type {ReservationStatus} from '@ropeline/core/contract/enums';
-import type {Generated} from 'kysely';
+import type {Generated, GeneratedAlways} from 'kysely';
 import type {StampedRow, Timestamp, VenueRow} from './columns';
 
 export type ReservationTables = {
@@ -13,6 +13,9 @@ export type ReservationTables = {
     night: string;
     time: string;
     hold: string;
+    startsAt: GeneratedAlways<string>;
+    endsAt: GeneratedAlways<string>;
+    untilClosing: Generated<boolean>;
     customerId: string;
     name: string;
     phone: string | null;
@@ -25,6 +28,7 @@ export type ReservationTables = {
     status: Generated<ReservationStatus>;
     seatedFrom: 'booked' | 'confirmed' | null;
     note: Generated<string>;
+    localId: string | null;
     createdAt: Timestamp;
   };
 };
