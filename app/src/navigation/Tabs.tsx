@@ -18,7 +18,7 @@ export const Tabs = () => {
   return (
     <Tab.Navigator
       initialRouteName={home}
-      backBehavior="initialRoute"
+      backBehavior="fullHistory"
       screenOptions={{headerShown: false}}
       tabBar={({state}) =>
         !rail && <TabBar current={state.routes[state.index]?.name} />
