@@ -1,7 +1,7 @@
-import i18next from 'i18next';
 import {createElement} from 'react';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
+import {i18n} from '../../locales/i18n';
 import {PrinterError, type Printers} from '../../printing/printers';
 import {ReceiptPage} from './ReceiptPage';
 
@@ -17,7 +17,7 @@ export const browserPrinters: Printers = {
   discover: async onFound =>
     onFound({
       id: DIALOG_ID,
-      name: i18next.t('printers.dialog'),
+      name: i18n.t('printers.dialog'),
       link: 'dialog',
       address: null,
       paperWidth: 80,

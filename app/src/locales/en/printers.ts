@@ -1,1 +1,84 @@
-export const printers = {};
+export const printers = {
+  title: 'Printers',
+  hint: 'Receipts and tickets from this device',
+  saved: 'On this device',
+  savedDetail: 'Receipts and tickets go to the default printer.',
+  default: 'Default',
+  makeDefault: 'Make default',
+  test: 'Test print',
+  dialog: 'Browser print dialog',
+  paperWidth: 'Paper width',
+  millimetres: '{{width}} mm',
+  sent: 'Receipt sent to {{name}}',
+  notPrinted: 'Receipt not printed',
+  noDefault: 'No printer is set up. Add one in Settings, under Printers.',
+  links: {
+    lan: 'Network',
+    bluetooth: 'Bluetooth',
+    dialog: 'Any printer this device knows',
+  },
+  empty: {
+    title: 'No printer yet',
+    message:
+      'Switch your printer on, then find it here. Each device keeps its own.',
+  },
+  search: {
+    start: 'Find printers',
+    running: 'Searching…',
+    title: 'Available printers',
+    add: 'Add {{name}}',
+    nothing: 'No new printers found',
+    advice:
+      'Pair a Bluetooth printer in the phone’s settings first. A network printer must be on the same Wi-Fi.',
+    unfinished: 'Some printers may be missing',
+    openSettings: 'Open phone settings',
+  },
+  byAddress: {
+    title: 'Add by address',
+    subtitle: 'For a printer on the venue’s network.',
+    make: 'Make',
+    epson: 'Epson',
+    star: 'Star',
+    address: 'IP address',
+    hint: 'It is on the printer’s network status sheet.',
+    submit: 'Add printer',
+  },
+  remove: {
+    action: 'Remove {{name}}',
+    title: 'Remove {{name}}?',
+    message:
+      'This device will stop printing to it. You can add it again later.',
+  },
+  faults: {
+    notFound: 'Printer not found. Check that it is on and within reach.',
+    outOfPaper: 'The printer is out of paper. Load a new roll.',
+    coverOpen: 'The printer’s cover is open. Close it.',
+    noPermission:
+      'No permission to use Bluetooth. Allow it in the phone’s settings.',
+    bluetoothOff:
+      'Bluetooth is off or not allowed. Turn it on in the phone’s settings.',
+    busy: 'The printer is not answering. Another phone may be using it.',
+    wrongMode: 'The printer is in the wrong mode. Set it to StarPRNT.',
+    failed: 'The printer could not finish. Switch it off and on again.',
+  },
+  receipt: {
+    timeFormat: 'MMM D, YYYY, HH:mm',
+    reprint: 'REPRINT',
+    refunded: 'REFUNDED',
+    total: 'Total',
+    paidBy: 'Paid by',
+    cash: 'Cash',
+    card: 'Card',
+    cashier: 'Cashier',
+    number: 'Receipt',
+    starts: 'Starts',
+    holder: 'Name',
+  },
+  testPage: {
+    title: 'Ropeline test page',
+    printer: 'Printer',
+    amount: 'An amount',
+    check: 'The paper width is right if each dashed line fills one row.',
+  },
+  validation: {printerAddress: 'Enter an IP address, such as 192.168.1.50.'},
+};
