@@ -1,0 +1,15 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/nativeModules.ts',
+  ],
+  transform: {'\\.mjs$': 'babel-jest'},
+  // These ship JSX, Flow, TypeScript or only ES modules.
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(react-native|@react-navigation|@shopify|@reduxjs|react-redux|immer|@noble|@hookform|@ungap|d3-|uuid))',
+  ],
+  testTimeout: 60_000,
+};
