@@ -32,13 +32,17 @@ export const parseAmount = (typed: string, currency: string) => {
       ? null
       : Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0'));
 
-  const plain = PLAIN.exec(typed.trim());
-  const grouped = GROUPED.exec(typed.trim());
+  const figure = typed
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/\p{Sc}/u, '')
+    .trim();
+  const plain = PLAIN.exec(figure);
+  const grouped = GROUPED.exec(figure);
   const amount =
     read(plain?.[1], plain?.[2]) ?? read(grouped?.[1], grouped?.[3]);
   // "19.999" dollars is more likely a slip than twenty thousand.
-  const isSlip =
-    decimals > 0 && decimals < 3 && /^\d+\.\d{3}$/.test(typed.trim());
+  const isSlip = decimals > 0 && decimals < 3 && /^\d+\.\d{3}$/.test(figure);
   return amount === null || isSlip || amount > MAX_AMOUNT ? null : amount;
 };
 

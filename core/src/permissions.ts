@@ -35,6 +35,8 @@ const grants = {
   'reservations.all': [...managers, 'door', 'host'],
   'customers.lookUp': [...managers, 'host'],
   'customers.manage': managers,
+  'promoters.read': [...managers, 'promoter'],
+  'promoters.manage': managers,
   'promoters.own': ['promoter'],
 } satisfies Record<string, readonly Role[]>;
 

@@ -11,7 +11,7 @@ const PHONE_MARK = '#';
 
 /** The text that a person is found by. The server stores it beside the name. */
 export const searchTextOf = (name: string, phone: string | null) =>
-  `${fold(name)} ${PHONE_MARK}${phone?.replace(/\D/g, '') ?? ''}`;
+  `${fold(name.replace(/-/g, ''))} ${PHONE_MARK}${phone?.replace(/\D/g, '') ?? ''}`;
 
 /** A few digits may be part of a name, but are too few to search numbers by. */
 export type SearchTerm = {text: string; nameOnly: boolean};

@@ -6,4 +6,5 @@ const fromServerRoot = (path: string) =>
 
 export const VIEWS_FOLDER = fromServerRoot('views');
 export const PUBLIC_FOLDER = fromServerRoot('public');
+export const FILE_TO_TEXT_SCRIPT = fromServerRoot('scripts/fileToText.js');
 export const BUILT_APP_FOLDER = fromServerRoot('../app/dist');

@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 import {ROLES} from '../permissions';
 import {doorSets, largeSets} from './doorRows';
@@ -19,6 +20,10 @@ const cursor = z.object({
   eventIds: z.array(id),
 });
 export type Cursor = z.infer<typeof cursor>;
+
+/** Whether two cursors are of the same copy, however far apart. */
+export const coversSame = (a: Cursor, b: Cursor) =>
+  isEqual({...a, seq: 0}, {...b, seq: 0});
 
 const changes = doorSets
   .partial()

@@ -2,9 +2,6 @@ import type {SetName} from '@ropeline/core/contract/doorRows';
 import {nightOf, nightStart} from '@ropeline/core/nights';
 import type {Actor} from '../accounts/authorize';
 
-/** A phone that is further behind downloads the night in pages of this size. */
-export const MAX_ROWS = 4000;
-
 // A copy covers tonight, the next night, and any event that runs into tonight.
 export const COVERAGE = `
   with scope as materialized (

@@ -3,15 +3,16 @@ import {CompiledQuery} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {found} from '../http/errors';
-import {COVERAGE, coverageValues, COVERED, MAX_ROWS} from './coverage';
+import {COVERAGE, coverageValues, COVERED} from './coverage';
 import {mayHold, rowsAsJson} from './sets';
 
 // A row that changes during a download comes again with the next sync.
 
+const PAGE_ROWS = 2000;
 const BEFORE_ANY_ID = '00000000-0000-0000-0000-000000000000';
 
 const selectPage = (name: LargeSet, condition: string) =>
-  `select ${rowsAsJson(name, condition, `order by id limit ${MAX_ROWS}`)} as page`;
+  `select ${rowsAsJson(name, condition, `order by id limit ${PAGE_ROWS}`)} as page`;
 
 const readPage = async <Name extends LargeSet>(
   db: Db,
@@ -22,7 +23,7 @@ const readPage = async <Name extends LargeSet>(
     CompiledQuery.raw(statement, values),
   );
   const {page} = found(rows[0]);
-  return {page, next: page[MAX_ROWS - 1]?.id ?? null};
+  return {page, next: page[PAGE_ROWS - 1]?.id ?? null};
 };
 
 export const downloadCodes = async (

@@ -1,4 +1,8 @@
-import type {Changes, Cursor} from '@ropeline/core/contract/door';
+import {
+  coversSame,
+  type Changes,
+  type Cursor,
+} from '@ropeline/core/contract/door';
 import {
   LARGE_SETS,
   SMALL_SETS,
@@ -6,13 +10,16 @@ import {
 } from '@ropeline/core/contract/doorRows';
 import {addNights, nightOf} from '@ropeline/core/nights';
 import type {Role} from '@ropeline/core/permissions';
-import {isEqual, isNil, memoize, omitBy} from 'es-toolkit';
+import {isNil, memoize, omitBy} from 'es-toolkit';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {runPrepared} from '../db/prepared';
 import {found} from '../http/errors';
-import {COVERAGE, coverageValues, COVERED, MAX_ROWS} from './coverage';
+import {COVERAGE, coverageValues, COVERED} from './coverage';
 import {mayHold, rowsAsJson, tableOf} from './sets';
+
+/** A phone that is further behind downloads the night again, in pages. */
+const MAX_ROWS = 4000;
 
 const withCursor = (columns: string[]) => `${COVERAGE}
   select s.seq, s.tableoid::bigint as database, scope.first, scope.event_ids::text[], ${columns.join(', ')}
@@ -84,8 +91,7 @@ export const readChanges = async (
       changesStatement(role),
       known.seq,
     );
-    const isSameCopy =
-      known.seq <= cursor.seq && isEqual({...known, seq: cursor.seq}, cursor);
+    const isSameCopy = known.seq <= cursor.seq && coversSame(known, cursor);
     const isComplete = [...LARGE_SETS, 'removedEntryIds' as const].every(
       name => (changes[name]?.length ?? 0) < MAX_ROWS,
     );
