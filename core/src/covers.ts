@@ -1,4 +1,4 @@
-import {maxBy, minBy} from 'es-toolkit';
+import {maxBy, minBy, sortBy} from 'es-toolkit';
 import type {Audience} from './contract/enums';
 import {
   DAY_MINUTES,
@@ -85,3 +85,18 @@ export const coverAt = <Schedule extends Slot>(
       holdsNow(schedule),
   );
 };
+
+/** A club's week ends with its weekend. */
+export const WEEK = [1, 2, 3, 4, 5, 6, 0];
+
+/** Weekly rows and then dated ones, each as the nights and hours run. */
+export const sortCovers = <Schedule extends Slot>(
+  schedules: Schedule[],
+  nightCutoff: string,
+) =>
+  sortBy(schedules, [
+    ({specificDate}) => specificDate ?? '',
+    ({daysOfWeek}) => WEEK.findIndex(day => daysOfWeek.includes(day)),
+    schedule => spanOf(schedule, nightCutoff).start,
+    'appliesTo',
+  ]);

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {ROLES} from '../permissions';
 import {checkInSource, promotionKind} from './enums';
+import {page} from './fields';
+import {route} from './route';
 
 const of = <const Kind extends string, Shape extends z.ZodRawShape>(
   kind: Kind,
@@ -10,7 +12,7 @@ const of = <const Kind extends string, Shape extends z.ZodRawShape>(
 const text = z.string();
 const number = z.int();
 const role = z.enum(ROLES);
-const change = z.enum(['added', 'changed', 'removed']);
+const drawer = {memberName: text, night: text};
 
 /** The log can never be edited, so it holds no guest's details. */
 export const activityDetail = z.discriminatedUnion('kind', [
@@ -27,13 +29,20 @@ export const activityDetail = z.discriminatedUnion('kind', [
     toCents: number,
   }),
   of('cover', {
-    change,
+    change: z.enum(['added', 'changed', 'removed']),
+    daysOfWeek: z.array(number),
+    specificDate: text.nullable(),
     fromTime: text,
     toTime: text,
     priceMenCents: number,
     priceWomenCents: number,
   }),
-  of('promotion', {change, name: text, promotionKind, value: number}),
+  of('promotion', {
+    change: z.enum(['added', 'changed', 'retired', 'restored']),
+    name: text,
+    promotionKind,
+    value: number,
+  }),
   of('promoter_rate', {
     memberName: text,
     perArrivalCents: number,
@@ -51,5 +60,64 @@ export const activityDetail = z.discriminatedUnion('kind', [
     ]),
   }),
   of('customer_erased', {}),
+  of('float', {...drawer, amountCents: number}),
+  of('drop', {
+    ...drawer,
+    change: z.enum(['added', 'removed']),
+    amountCents: number,
+  }),
+  of('close_out', {...drawer, differenceCents: number}),
 ]);
 export type ActivityDetail = z.infer<typeof activityDetail>;
+
+export const activityGroup = z.enum([
+  'refunds',
+  'comps',
+  'undos',
+  'cash',
+  'prices',
+  'staff',
+  'venue',
+]);
+export type ActivityGroup = z.infer<typeof activityGroup>;
+
+export const GROUP_OF_ACTIVITY: Record<ActivityDetail['kind'], ActivityGroup> =
+  {
+    refund: 'refunds',
+    void: 'refunds',
+    event_cancelled: 'refunds',
+    comp_tickets: 'comps',
+    comp_guests: 'comps',
+    undo: 'undos',
+    float: 'cash',
+    drop: 'cash',
+    close_out: 'cash',
+    ticket_price: 'prices',
+    cover: 'prices',
+    promotion: 'prices',
+    promoter_rate: 'prices',
+    invite: 'staff',
+    role: 'staff',
+    access: 'staff',
+    payment_account: 'venue',
+    customer_erased: 'venue',
+  };
+
+const activity = z.object({
+  id: text,
+  at: text,
+  memberName: text.nullable().describe('Null when the server acted by itself.'),
+  detail: activityDetail,
+});
+export type Activity = z.infer<typeof activity>;
+
+export const activityRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/activity',
+    summary: 'List who changed money, prices or access, newest first',
+    access: 'reports.read',
+    query: z.object({group: activityGroup.optional(), after: text.optional()}),
+    response: page(activity),
+  }),
+};

@@ -1,0 +1,22 @@
+import {pricingRoutes} from '@ropeline/core/contract/pricing';
+import {api, mutation, query} from './api';
+
+export const {
+  useCoversQuery,
+  useAddCoverMutation,
+  useEditCoverMutation,
+  useRemoveCoverMutation,
+  usePromotionsQuery,
+  useAddPromotionMutation,
+  useEditPromotionMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    covers: query(build, pricingRoutes.covers),
+    addCover: mutation(build, pricingRoutes.addCover),
+    editCover: mutation(build, pricingRoutes.editCover),
+    removeCover: mutation(build, pricingRoutes.removeCover),
+    promotions: query(build, pricingRoutes.promotions),
+    addPromotion: mutation(build, pricingRoutes.addPromotion),
+    editPromotion: mutation(build, pricingRoutes.editPromotion),
+  }),
+});
