@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {customerMark} from './customers';
 import {entryStatus} from './enums';
 import {
   byId,
@@ -30,10 +31,7 @@ const guestEntry = z.object({
   compUntil: z.string().nullable(),
   note: z.string(),
   customerId: z.string().nullable().describe('Null for a promoter.'),
-  mark: z
-    .object({kind: z.enum(['banned', 'vip']), reason: z.string()})
-    .nullable()
-    .describe('Null for a promoter.'),
+  mark: customerMark.nullable().describe('Null for a promoter.'),
 });
 export type GuestEntry = z.infer<typeof guestEntry>;
 
@@ -77,7 +75,6 @@ const guestSnapshot = z.object({
   people: z.int(),
   parties: z.int(),
   arrived: z.int(),
-  arrivedParties: z.int(),
   comps: z.int(),
 });
 export type GuestSnapshot = z.infer<typeof guestSnapshot>;

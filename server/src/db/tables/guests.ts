@@ -17,4 +17,27 @@ export type GuestTables = {
     createdAt: Timestamp;
     removedAt: Timestamp | null;
   };
+  guestTotals: {
+    venueId: string;
+    night: string | null;
+    promoterMemberId: string | null;
+    parties: GeneratedAlways<number>;
+    people: GeneratedAlways<number>;
+    comps: GeneratedAlways<number>;
+  };
+  checkIns: {promoterMemberId: Generated<string | null>};
+  promoterAllowances: {
+    venueId: string;
+    memberId: string;
+    maxHeads: number;
+    maxComps: number;
+    closingTime: string | null;
+  };
+  promoterRates: {
+    venueId: string;
+    memberId: string;
+    fromNight: string;
+    perArrivalCents: number;
+    perTicketCents: number;
+  };
 };
