@@ -1,3 +1,4 @@
+import {receiptNumber} from '@ropeline/core/charges';
 import {expect, test} from 'vitest';
 import {cashCover, send, walkUp} from '../../test/support/operations';
 import {
@@ -33,6 +34,10 @@ test("a manager filters the night's Sales, and door staff reach only their own",
   expect(await idsOf(owner, `memberId=${door.member.id}`)).toEqual([
     own.localId,
   ]);
+  expect(await idsOf(owner, `search=${receiptNumber(saleId)}`)).toEqual([
+    saleId,
+  ]);
+  expect(await idsOf(owner, 'search=no+number')).toEqual([]);
   expect(await idsOf(owner, 'status=refunded')).toEqual([]);
   expect(await idsOf(owner, `night=${SATURDAY}`)).toEqual([]);
 

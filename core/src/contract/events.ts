@@ -65,7 +65,7 @@ export type VenueEvent = z.infer<typeof venueEvent>;
 export const isInOrder = (start?: string | null, end?: string | null) =>
   !start || !end || toMillis(start) < toMillis(end);
 
-const ticketTypeFields = z.object({
+export const ticketTypeFields = z.object({
   name,
   priceCents: amount,
   quantity: wholeNumber(0, 1_000_000),

@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {paymentMethod, saleKind, saleStatus, ticketStatus} from './enums';
+import {paymentMethod, saleKind, saleStatus} from './enums';
 import {byId, id, night, page, text} from './fields';
+import {refundStatus} from './refunds';
 import {route} from './route';
 
 const optionalText = z.string().nullable();
@@ -25,6 +26,7 @@ const sale = z.object({
     .boolean()
     .describe("Taken on the venue's own card terminal."),
   status: saleStatus,
+  refundStatus: refundStatus.nullable(),
   memberId: optionalText.describe('Null for a pre-sale.'),
   memberName: optionalText,
   eventId: optionalText,
@@ -36,9 +38,7 @@ const sale = z.object({
 export type Sale = z.infer<typeof sale>;
 
 export const saleDetail = sale.extend({
-  tickets: z.array(
-    z.object({id: z.string(), code: z.string(), status: ticketStatus}),
-  ),
+  tickets: z.array(z.object({id: z.string(), code: z.string()})),
   refundedAt: optionalText,
   refundedByName: optionalText,
   refundReason: optionalText,
@@ -57,6 +57,7 @@ export type SaleFilters = z.infer<typeof saleFilters>;
 
 const saleQuery = saleFilters.extend({
   night: night.optional().describe('Left out, tonight.'),
+  search: text(100).optional().describe('The start of a receipt number.'),
   after: text(400).optional(),
 });
 export type SaleQuery = z.infer<typeof saleQuery>;

@@ -2,6 +2,7 @@ import type {EventQuery} from '@ropeline/core/contract/events';
 import {id, instant} from '@ropeline/core/contract/fields';
 import type {Selectable} from 'kysely';
 import type {Actor} from '../accounts/authorize';
+import {eventPath} from '../checkout/links';
 import type {Db, Tables} from '../db/database';
 import {afterKey, matchesQuery, PAGE_LIMIT, toPage} from '../db/pages';
 import {found} from '../http/errors';
@@ -9,9 +10,6 @@ import type {Services} from '../services';
 import {withFigures} from './figures';
 
 export type EventRow = Selectable<Tables['events']>;
-
-export const checkoutUrl = (publicUrl: string, eventId: string) =>
-  `${publicUrl}/e/${eventId}`;
 
 const eventsOf = (db: Db, venueId: string) =>
   db.selectFrom('events').selectAll().where('venueId', '=', venueId);
@@ -27,7 +25,7 @@ const describe = ({db, publicUrl}: Services, rows: EventRow[], now: Date) =>
     rows.map(row => ({
       ...row,
       checkoutUrl:
-        row.status === 'draft' ? null : checkoutUrl(publicUrl, row.id),
+        row.status === 'draft' ? null : publicUrl + eventPath(row.id),
     })),
     now,
   );
@@ -51,9 +49,7 @@ export const listEvents = async (
   const rows = await eventsOf(services.db, venue.id)
     .$if(group === 'draft', query => query.where('status', '=', 'draft'))
     .$if(group === 'upcoming' || group === 'past', query =>
-      query
-        .where('status', '<>', 'draft')
-        .where('endsAt', group === 'past' ? '<=' : '>', now.toISOString()),
+      query.where('endsAt', group === 'past' ? '<=' : '>', now.toISOString()),
     )
     .where(matchesQuery('searchText', search))
     .where(afterKey(after, {startsAt: instant, id}, order))

@@ -4,7 +4,7 @@ import {
   type NewEvent,
 } from '@ropeline/core/contract/events';
 import {instant} from '@ropeline/core/contract/fields';
-import {timesOnNight} from '@ropeline/core/eventCopies';
+import {timesOnNight} from '@ropeline/core/eventTimes';
 import {nightOf, toMillis} from '@ropeline/core/nights';
 import {searchTextOf} from '@ropeline/core/search';
 import {omit} from 'es-toolkit';

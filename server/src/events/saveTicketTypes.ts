@@ -97,12 +97,7 @@ const saveType = async (
   return before;
 };
 
-const removeType = async ({trx, actor}: Edit, {id, name}: LockedType) => {
-  await trx
-    .deleteFrom('ticketHolds')
-    .where('ticketTypeId', '=', id)
-    .where('expiresAt', '<=', actor.now.toISOString())
-    .execute();
+const removeType = async ({trx}: Edit, {id, name}: LockedType) => {
   try {
     await trx.deleteFrom('ticketTypes').where('id', '=', id).execute();
   } catch (error) {

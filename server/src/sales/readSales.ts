@@ -2,7 +2,7 @@ import {id, instant} from '@ropeline/core/contract/fields';
 import type {SaleQuery} from '@ropeline/core/contract/sales';
 import {nightOf} from '@ropeline/core/nights';
 import {can} from '@ropeline/core/permissions';
-import {sql} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {afterKey, PAGE_LIMIT, toPage} from '../db/pages';
@@ -35,14 +35,26 @@ const salesSeenBy = (db: Db, {venue, member}: Actor) =>
       query.where('memberId', '=', member.id),
     );
 
+/** A receipt's number is the start of its Sale's id. */
+const hasReceiptNumber = (start: string) =>
+  /^[\da-f]{1,8}$/i.test(start)
+    ? sql<SqlBool>`id between ${start.padEnd(32, '0')} and ${start.padEnd(32, 'f')}`
+    : sql<SqlBool>`false`;
+
 export const listSales = async (
   db: Db,
   actor: Actor,
-  {night = nightOf(actor.now, actor.venue), after, ...filters}: SaleQuery,
+  {
+    night = nightOf(actor.now, actor.venue),
+    search = '',
+    after,
+    ...filters
+  }: SaleQuery,
 ) =>
   toPage(
     await salesSeenBy(db, actor)
       .where(eb => eb.and({night, ...filters}))
+      .$if(search !== '', query => query.where(hasReceiptNumber(search)))
       .where(afterKey(after, {createdAt: instant, id}, 'desc'))
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')

@@ -68,7 +68,7 @@ export const readTicket = async (
   const event = await findEvent(db, actor, ticket.eventId);
   const isSendable =
     ticket.orderId !== null &&
-    ticket.status === 'valid' &&
+    ['valid', 'checked_in'].includes(ticket.status) &&
     event.status !== 'cancelled';
   return {
     ...ticket,
@@ -76,7 +76,7 @@ export const readTicket = async (
     eventStartsAt: event.startsAt,
     eventStatus: event.status,
     sale: ticket.saleId ? await readSale(db, actor, ticket.saleId) : null,
-    canResend: isSendable && ticket.buyerEmail !== null,
-    canText: isSendable && ticket.buyerPhone !== null && sms !== null,
+    canResend: isSendable,
+    canText: isSendable && sms !== null,
   };
 };

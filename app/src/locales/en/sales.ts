@@ -1,1 +1,93 @@
-export const sales = {};
+export const sales = {
+  title: 'Sales',
+  hint: 'Find a sale, reprint or refund it',
+  detailTitle: 'Sale',
+  search: 'Receipt number',
+  ownOnly: 'You are offline, so these are only your own sales.',
+  waiting: 'Waiting to sync',
+  empty: {
+    title: 'No sales this night',
+    message: 'Covers and tickets show here as soon as they are paid.',
+    action: 'Open the door',
+  },
+  noMatches: {
+    title: 'No sales match',
+    message: 'Check the night and the receipt number, or clear the filters.',
+  },
+  unpicked: {
+    title: 'Pick a sale',
+    message: 'Its receipt opens here.',
+  },
+  filters: {
+    title: 'Filter sales',
+    clear: 'Clear filters',
+    show: 'Show sales',
+  },
+  kinds: {
+    cover_ga: 'GA cover',
+    cover_guest_list: 'Guest list cover',
+    walkup_ticket: 'Walk-up ticket',
+    presale_ticket: 'Pre-sale ticket',
+  },
+  methods: {cash: 'Cash', card: 'Card'},
+  statuses: {
+    paid: 'Paid',
+    pending: 'Pending',
+    failed: 'Failed',
+    refunded: 'Refunded',
+  },
+  refundStatuses: {pending: 'Refund pending', failed: 'Refund failed'},
+  notes: {
+    pending: 'The card has not been confirmed yet. This updates by itself.',
+    failed: 'No money was taken, and this is not part of the revenue.',
+  },
+  refundNotes: {
+    pending:
+      'The gateway has not confirmed the refund yet. This updates by itself.',
+    failed:
+      'The gateway refused the refund, so the guest does not have the money yet. Refund it again.',
+  },
+  fields: {
+    kind: 'Type',
+    method: 'Paid by',
+    status: 'Status',
+    cashier: 'Cashier',
+    number: 'Receipt',
+    time: 'Time',
+    event: 'Event',
+    guest: 'Guest',
+    reference: 'Payment reference',
+    total: 'Total',
+  },
+  ownTerminal: 'Card, confirmed by staff',
+  lines: {men: 'Cover, men', women: 'Cover, women'},
+  line: '{{quantity}} × {{label}}',
+  promotion: 'Promotion',
+  heads_one: '{{count}} person',
+  heads_other: '{{count}} people',
+  tickets: 'Tickets',
+  reprint: 'Reprint',
+  refunded: 'Refunded {{time}}',
+  refundedBy: 'Refunded {{time}} by {{name}}',
+  refund: {
+    action: 'Refund',
+    title: 'Refund this sale?',
+    submit: 'Refund {{amount}}',
+    reason: 'Reason',
+    drawer: 'Whose drawer pays',
+    blocks_one: 'Its ticket stops working at once.',
+    blocks_other: 'All {{count}} tickets of this sale stop working at once.',
+    ways: {
+      cash: 'Hand {{amount}} back in cash. It comes off that drawer’s close-out tonight.',
+      terminal:
+        'Key the refund of {{amount}} into your own card terminal. Ropeline only records it.',
+      gateway: '{{amount}} goes back to the card that paid.',
+      free: 'Nothing was paid, so no money goes back.',
+    },
+    results: {
+      refunded: '{{amount}} refunded',
+      pending: 'The refund of {{amount}} is on its way',
+      failed: 'The gateway refused the refund of {{amount}}',
+    },
+  },
+};
