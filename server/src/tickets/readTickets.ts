@@ -1,5 +1,6 @@
 import {id, instant} from '@ropeline/core/contract/fields';
 import type {TicketQuery} from '@ropeline/core/contract/tickets';
+import {isStanding} from '@ropeline/core/soldTickets';
 import {candidateHashes} from '@ropeline/core/ticketCodes';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
@@ -68,8 +69,7 @@ export const readTicket = async (
   const event = await findEvent(db, actor, ticket.eventId);
   const isSendable =
     ticket.orderId !== null &&
-    ['valid', 'checked_in'].includes(ticket.status) &&
-    event.status !== 'cancelled';
+    isStanding({status: ticket.status, eventStatus: event.status});
   return {
     ...ticket,
     eventName: event.name,

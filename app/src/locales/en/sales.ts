@@ -53,8 +53,6 @@ export const sales = {
     status: 'Status',
     cashier: 'Cashier',
     number: 'Receipt',
-    time: 'Time',
-    event: 'Event',
     guest: 'Guest',
     reference: 'Payment reference',
     total: 'Total',

@@ -1,0 +1,84 @@
+import Copy from 'lucide-react-native/icons/copy';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Share from 'lucide-react-native/icons/share-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {themedStyles} from '../constants/palette';
+import {radius} from '../constants/theme';
+import {useDevice} from '../device/useDevice';
+import {Button} from './Button';
+import {Dialog} from './Dialog';
+import {Inline} from './Inline';
+import {QrPicture} from './QrPicture';
+import {Stack} from './Stack';
+import {Text} from './Text';
+import {toast} from './toast';
+import {useAction} from './useAction';
+
+type Props = {title: string; url: string};
+
+/** A link to share, copy or show as a QR code. */
+export const ShareLink = ({title, url}: Props) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {sharing} = useDevice();
+  const [showsCode, setShowsCode] = useState(false);
+  const share = useAction(async () => sharing.shareLink?.({title, url}));
+  const copy = useAction(async () => {
+    await sharing.copy(url);
+    toast.success(t('common.copied'));
+  });
+
+  return (
+    <Stack gap={12}>
+      <View style={styles.address}>
+        <Text variant="small" selectable numberOfLines={1}>
+          {url}
+        </Text>
+      </View>
+      {sharing.shareLink && (
+        <Button
+          icon={Share}
+          label={t('events.link.share')}
+          onPress={share.run}
+        />
+      )}
+      <Inline>
+        <Button
+          icon={Copy}
+          variant={sharing.shareLink ? 'outlined' : 'main'}
+          size="small"
+          label={t('events.link.copy')}
+          onPress={copy.run}
+          style={styles.half}
+        />
+        <Button
+          icon={QrCode}
+          variant="outlined"
+          size="small"
+          label={t('events.link.showCode')}
+          onPress={() => setShowsCode(true)}
+          style={styles.half}
+        />
+      </Inline>
+      {showsCode && (
+        <Dialog
+          title={title}
+          subtitle={t('events.link.scanHint')}
+          onClose={() => setShowsCode(false)}>
+          <QrPicture value={url} label={t('events.link.code')} size={224} />
+        </Dialog>
+      )}
+    </Stack>
+  );
+};
+
+const useStyles = themedStyles(palette => ({
+  address: {
+    padding: 12,
+    borderRadius: radius.tile,
+    backgroundColor: palette.fill,
+  },
+  half: {flex: 1},
+}));
