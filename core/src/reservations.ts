@@ -3,7 +3,9 @@ import {
   instantInNight,
   MINUTE_MS,
   nightEnd,
+  nightOf,
   toMillis,
+  wallClock,
   type Instant,
   type VenueClock,
 } from './nights';
@@ -53,3 +55,19 @@ export const partyAtTable = <Party extends Hold & {status: ReservationStatus}>(
   parties.filter(({status}) => status === 'seated').pop() ??
   parties.find(({endsAt}) => toMillis(endsAt) > toMillis(now)) ??
   parties[parties.length - 1];
+
+const USUAL_TIME = '22:00';
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** What a new reservation starts with. Late in the night, that is a walk-in. */
+export const suggestedTime = (
+  night: string,
+  now: number,
+  venue: VenueClock,
+) => {
+  const quarter = now - (now % QUARTER_HOUR_MS);
+  const isUnderWay =
+    nightOf(quarter, venue) === night &&
+    quarter > instantInNight(night, USUAL_TIME, venue).getTime();
+  return isUnderWay ? wallClock(quarter, venue.timezone).time : USUAL_TIME;
+};

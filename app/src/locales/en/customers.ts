@@ -71,7 +71,7 @@ export const customers = {
     kind: 'Mark',
     reason: 'Reason',
     reasonHint: 'Door staff, hosts and the party’s server see this.',
-    lastNight: 'Last night',
+    lastNight: 'Ends after',
     lastNightHint: 'Leave it empty to keep the mark until you remove it.',
     noPhone:
       'With no phone number, this mark can’t follow them to a new ticket, list or table.',
@@ -90,4 +90,5 @@ export const customers = {
     done: 'Personal details erased',
     notice: 'This customer’s details were erased on {{date}}.',
   },
+  validation: {nightPassed: 'Pick tonight or a later night.'},
 };

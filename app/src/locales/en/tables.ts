@@ -1,1 +1,50 @@
-export const tables = {};
+export const tables = {
+  title: 'Tables',
+  menu: 'Tables and sections',
+  hint: 'What hosts can book, and how many each seats',
+  add: 'Add tables',
+  noSection: 'Floor',
+  count_one: '{{count}} table',
+  count_other: '{{count}} tables',
+  seats_one: '{{count}} seat',
+  seats_other: '{{count}} seats',
+  empty: {
+    title: 'No tables yet',
+    message: 'Add them one by one, or a whole run such as T1 to T24.',
+  },
+  fields: {
+    label: 'Label',
+    labelExample: 'T1',
+    lastLabel: 'Up to',
+    lastLabelExample: 'T24',
+    runHint: 'Fill in both to add a run, such as T1 up to T24.',
+    capacity: 'Capacity',
+    people: 'people',
+    section: 'Section',
+    sectionExample: 'Main floor, Terrace',
+  },
+  submit_one: 'Add table',
+  submit_other: 'Add {{count}} tables',
+  added_one: 'Table added',
+  added_other: '{{count}} tables added',
+  edit: 'Edit {{label}}',
+  saved: 'Table saved',
+  remove: {
+    action: 'Remove table',
+    title: 'Remove {{label}}?',
+    message:
+      'It can no longer be booked. If it was ever reserved, it is kept as retired, so past nights stay whole.',
+    deleted: '{{label}} removed',
+    retired: '{{label}} retired',
+  },
+  retired: {
+    title: 'Retired',
+    hint: 'Kept for past nights. They can’t be booked.',
+    restore: 'Bring back',
+    restoreNamed: 'Bring back {{label}}',
+    restored: '{{label}} is back',
+  },
+  validation: {
+    tableRun: 'Enter a later label, such as T24 after T1. Up to 200 at once.',
+  },
+};

@@ -1,0 +1,88 @@
+import {entryStatusOf} from '@ropeline/core/arrivals';
+import type {HistoryItem} from '@ropeline/core/contract/customers';
+import type {EntryStatus, TicketStatus} from '@ropeline/core/contract/enums';
+import Armchair from 'lucide-react-native/icons/armchair';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components/Chip';
+import {IconBadge} from '../../components/IconBadge';
+import {PersonRow} from '../../components/PersonRow';
+import type {Tone} from '../../constants/theme';
+import {useGo} from '../../navigation/useGo';
+import {useTonight} from '../../store/clock';
+import {useFormat} from '../../store/useFormat';
+import {joinDetails} from '../../utils/format';
+import {ReservationStatusChip} from '../Reservations/ReservationStatusChip';
+
+type Props = {item: HistoryItem};
+
+const icons = {
+  ticket: Ticket,
+  guest_list: ClipboardList,
+  reservation: Armchair,
+};
+
+const tones: Record<TicketStatus | EntryStatus, Tone> = {
+  valid: 'blue',
+  checked_in: 'green',
+  refunded: 'red',
+  void: 'neutral',
+  expected: 'blue',
+  partial: 'amber',
+  arrived: 'green',
+  no_show: 'red',
+};
+
+const Row = ({item}: Props) => {
+  const {t} = useTranslation();
+  const go = useGo();
+  const format = useFormat();
+  const tonight = useTonight();
+  const {
+    source,
+    refId: id,
+    night,
+    place,
+    partySize: size,
+    arrivedCount: arrived,
+  } = item;
+  const kind = t(`customers.history.${source}`);
+  const party =
+    arrived > 0
+      ? t('customers.history.came', {arrived, size})
+      : t('customers.history.party', {count: size});
+
+  const chip = () => {
+    if (item.source === 'reservation')
+      return <ReservationStatusChip status={item.status} />;
+    const status =
+      item.source === 'ticket'
+        ? item.status
+        : entryStatusOf(item, arrived, tonight);
+    return (
+      <Chip
+        tone={tones[status]}
+        label={t(`customers.history.statuses.${status}`)}
+      />
+    );
+  };
+  const open = {
+    ticket: undefined,
+    guest_list: undefined,
+    reservation: () => go.to('Reservation', {id}),
+  };
+
+  return (
+    <PersonRow
+      name={joinDetails(kind, place)}
+      detail={joinDetails(format.date(night), source !== 'ticket' && party)}
+      leading={<IconBadge icon={icons[source]} />}
+      trailing={chip()}
+      onPress={open[source]}
+    />
+  );
+};
+
+export const HistoryRow = memo(Row);
