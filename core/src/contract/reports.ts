@@ -70,11 +70,10 @@ const report = z.object({
       ...named,
       night: z.string(),
       status: eventStatus,
-      types: z.array(
-        ticketFigures.extend({
-          name: z.string().nullable().describe('Null when sold elsewhere.'),
-        }),
-      ),
+      types: z.array(ticketFigures.extend({name: z.string()})),
+      imported: z
+        .object({count, scanned: count})
+        .describe('Tickets sold elsewhere, which the other figures leave out.'),
     }),
   ),
   ticketSales: z
@@ -104,6 +103,7 @@ export const summaryExport = z.enum([
   'events',
   'ticket-sales',
   'top-guests',
+  'new-guests',
   'staff',
   'servers',
   'flags',
@@ -112,6 +112,11 @@ export type SummaryExport = z.infer<typeof summaryExport>;
 
 export const rowExport = z.enum(['sales', 'check-ins', 'buyers']);
 export type RowExport = z.infer<typeof rowExport>;
+
+export type ExportName = SummaryExport | RowExport;
+
+export const exportFileName = (name: ExportName, {from, to}: NightRange) =>
+  `${name}-${from}-to-${to}.csv`;
 
 export const reportRoutes = {
   read: route({
