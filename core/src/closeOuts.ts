@@ -1,0 +1,57 @@
+import {sumBy} from 'es-toolkit';
+import type {CashFigures, Drawer, SignOff} from './contract/closeOuts';
+import {
+  MINUTE_MS,
+  nightEnd,
+  toMillis,
+  type Instant,
+  type VenueClock,
+} from './nights';
+
+const QUIET_MINUTES = 5;
+
+export const expectedCash = (figures: CashFigures) =>
+  figures.floatCents +
+  figures.salesCents -
+  figures.refundsCents -
+  figures.dropsCents;
+
+/** Below zero, the drawer is short. */
+export const cashDifference = (figures: CashFigures, countedCents: number) =>
+  countedCents - expectedCash(figures);
+
+/**
+ * The difference had every phone synced in time. Cash that moved after the
+ * count, as a later refund always did, cannot explain the count.
+ */
+export const differenceInHindsight = ({
+  differenceCents,
+  signedAt,
+  late,
+}: SignOff) =>
+  differenceCents -
+  sumBy(
+    late.filter(({kind, at}) => kind !== 'refund' && at <= signedAt),
+    ({amountCents}) => amountCents,
+  );
+
+export const isInUse = (drawer: Drawer) =>
+  drawer.signOff !== null ||
+  drawer.floatCents +
+    drawer.salesCents +
+    drawer.refundsCents +
+    drawer.dropsCents >
+    0;
+
+/** The cashier's phone has gone quiet, and may still hold sales of this night. */
+export const mayHoldSales = (
+  {night, lastSyncedAt}: Pick<Drawer, 'night' | 'lastSyncedAt'>,
+  now: Instant,
+  venue: VenueClock,
+) =>
+  lastSyncedAt !== null &&
+  toMillis(lastSyncedAt) <
+    Math.min(
+      toMillis(now) - QUIET_MINUTES * MINUTE_MS,
+      toMillis(nightEnd(night, venue)),
+    );
