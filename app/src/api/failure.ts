@@ -1,5 +1,6 @@
 import type {ApiError} from '@ropeline/core/contract/fields';
 import {i18n} from '../locales/i18n';
+import {StorageFailure} from '../sync/StorageFailure';
 
 /** A call that failed. Its message can be shown as it is. */
 export class ApiFailure extends Error {
@@ -24,5 +25,9 @@ export const failedWith = (error: unknown, status: number | null) =>
 
 export const isOffline = (error: unknown) => failedWith(error, null);
 
-export const messageOf = (error: unknown) =>
-  error instanceof ApiFailure ? error.message : i18n.t('errors.unexpected');
+export const messageOf = (error: unknown) => {
+  if (error instanceof StorageFailure) return i18n.t('queue.notSaved');
+  return error instanceof ApiFailure
+    ? error.message
+    : i18n.t('errors.unexpected');
+};
