@@ -1,6 +1,8 @@
 :root {
   --accent: #ff8a3c;
   --accent-text: #b84a00;
+  --tint: #fff3eb;
+  --tint-line: #ffe0cc;
   --text: #1f1f1f;
   --quiet: #666666;
   --panel: #fafafa;
@@ -39,7 +41,7 @@ body {
   font-size: 24px;
   font-weight: 700;
 }
-main {
+.band + main {
   max-width: 480px;
   margin: -48px auto 40px;
   padding: 0 20px;

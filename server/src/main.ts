@@ -1,8 +1,11 @@
+import {paymentRoutes} from '@ropeline/core/contract/payments';
 import {openDatabase} from './db/database';
 import {smtpMail} from './mail/mail';
 import {BUILT_APP_FOLDER} from './paths';
+import {httpGateway} from './payments/httpGateway';
 import {buildServer} from './server';
 import {loadEnvFile, readSettings} from './settings';
+import {kannelSms} from './sms/sms';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 
@@ -23,8 +26,10 @@ const start = async () => {
     db,
     clock: {now: () => new Date()},
     mail: smtpMail(settings.SMTP_URL, settings.MAIL_FROM),
-    sms: null,
-    payments: null,
+    sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : null,
+    payments: settings.PAYMENT_GATEWAY_URL
+      ? httpGateway(settings.PAYMENT_GATEWAY_URL, settings.PUBLIC_URL + paymentRoutes.webhook.path)
+      : null,
     publicUrl: settings.PUBLIC_URL,
     secretKey: settings.SECRET_KEY,
     trustProxy: settings.TRUST_PROXY,

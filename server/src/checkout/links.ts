@@ -3,3 +3,6 @@ export const eventPath = (eventId: string, promoterId?: string | null) =>
 
 /** An order's id is random, and whoever has it has the tickets. */
 export const orderPath = (orderId: string) => `/orders/${orderId}`;
+
+/** Where the gateway sends the buyer back to. */
+export const returnPath = (orderId: string) => `${orderPath(orderId)}/return`;

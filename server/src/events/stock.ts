@@ -1,3 +1,4 @@
+import type {Stock} from '@ropeline/core/orders';
 import type {Db} from '../db/database';
 import {runPrepared} from '../db/prepared';
 
@@ -23,7 +24,7 @@ export const lockStock = async (
 ) => {
   await runPrepared(trx, LOCK, [venueId, ticketTypeIds]);
   // A statement of its own, to see the holds of whoever had the lock before.
-  return runPrepared<{id: string; unsold: number; held: number}>(trx, COUNT, [
+  return runPrepared<Stock>(trx, COUNT, [
     venueId,
     ticketTypeIds,
     now,

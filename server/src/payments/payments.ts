@@ -13,7 +13,7 @@ export type ChargeRequest = Money & {id: string; description: string} & (
 export type Charge = Money & {
   id: string;
   status: GatewayStatus;
-  payUrl?: string;
+  payUrl?: string | null;
 };
 
 export type RefundRequest = Money & {id: string; chargeId: string};

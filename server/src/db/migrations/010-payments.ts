@@ -57,6 +57,7 @@ create table event_refunds (
   venue_id uuid not null,
   event_id uuid primary key,
   member_id uuid not null,
+  after_sale_id uuid,
   foreign key (venue_id, event_id) references events (venue_id, id),
   foreign key (venue_id, member_id) references members (venue_id, id)
 );

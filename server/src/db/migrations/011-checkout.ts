@@ -14,7 +14,7 @@ create table orders (
   buyer_phone text,
   customer_id uuid,
   promoter_member_id uuid,
-  -- Kept only while the order is pending, to cap holds.
+  -- Kept only while the order counts towards the caps on holds.
   network_address text,
   held_until timestamptz not null,
   -- Set while the buyer has yet to be told how the order stands.
@@ -27,7 +27,8 @@ create table orders (
   foreign key (venue_id, promoter_member_id) references members (venue_id, id)
 );
 create unique index on orders (event_id, submission) where status in ('pending', 'issued');
-create index on orders (event_id, held_until) where status = 'pending';
+create index on orders (event_id, held_until) where network_address is not null;
+create index on orders (created_at) where status <> 'issued' and buyer_email is not null;
 create index on orders (mail_due_at) where mail_due_at is not null;
 create index on orders (customer_id) where customer_id is not null;
 

@@ -64,13 +64,14 @@ export type SaleTables = {
     cancelAt: Timestamp;
   };
   refunds: GatewayRow & {chargeId: string; saleId: string | null};
-  eventRefunds: {venueId: string; eventId: string; memberId: string};
+  eventRefunds: {venueId: string; eventId: string; memberId: string; afterSaleId: string | null};
   orders: VenueRow & {
     eventId: string;
     submission: string;
     origin: 'presale' | 'comp';
     status: 'pending' | 'issued' | 'failed' | 'returned';
-    lines: JSONColumnType<OrderLine[]>;
+    /** Written through `insertRows`, which sends it as JSON. */
+    lines: OrderLine[];
     buyerName: string;
     buyerEmail: string | null;
     buyerPhone: string | null;

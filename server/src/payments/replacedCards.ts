@@ -1,0 +1,63 @@
+import type {Db} from '../db/database';
+import {beginRefunds} from '../refunds/beginRefunds';
+import type {Services} from '../services';
+import {changeVenue} from '../venues/lock';
+import {abandonCard, type SaleKey} from './abandonedCards';
+import {readVenue} from './readVenue';
+
+/** Card Sales that still stand, although the same member took cash in their place. */
+export const replacedCards = (db: Db) =>
+  db
+    .selectFrom('sales as cash')
+    .innerJoin('sales as card', join =>
+      join
+        .onRef('card.venueId', '=', 'cash.venueId')
+        .onRef('card.id', '=', 'cash.replacesSaleId')
+        .onRef('card.memberId', '=', 'cash.memberId'),
+    )
+    .selectAll('card')
+    .where('cash.replacesSaleId', 'is not', null)
+    .where('cash.status', '<>', 'failed')
+    .where('card.method', '=', 'card')
+    .where('card.status', 'in', ['pending', 'paid'])
+    .where('card.refundStatus', 'is', null);
+
+/** The cash Sale admitted the same people again, on tickets of its own. */
+const takeBackWalkUps = async (trx: Db, {venueId, id}: SaleKey) => {
+  const tickets = await trx
+    .updateTable('tickets')
+    .set({checkedInAt: null, checkedInBy: null})
+    .where('venueId', '=', venueId)
+    .where('saleId', '=', id)
+    .returning('id')
+    .execute();
+  if (tickets.length === 0) return;
+  await trx
+    .updateTable('checkIns')
+    .set({undone: true, count: 0})
+    .where('venueId', '=', venueId)
+    .where(
+      'refId',
+      'in',
+      tickets.map(ticket => ticket.id),
+    )
+    .execute();
+};
+
+export const undoReplacedCard = (services: Services, {venueId, id}: SaleKey) =>
+  changeVenue(services, venueId, async trx => {
+    const now = services.clock.now();
+    const card = await replacedCards(trx)
+      .where('card.venueId', '=', venueId)
+      .where('card.id', '=', id)
+      .executeTakeFirst();
+    if (card?.status === 'pending') await abandonCard(trx, card, now);
+    if (card?.status !== 'paid') return;
+    await beginRefunds(trx, [card], {
+      venue: await readVenue(trx, venueId),
+      now,
+      memberId: card.memberId,
+      reason: 'Paid in cash instead',
+    });
+    await takeBackWalkUps(trx, card);
+  });
