@@ -28,7 +28,10 @@ const start = async () => {
     mail: smtpMail(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? kannelSms(settings.SMS_URL) : null,
     payments: settings.PAYMENT_GATEWAY_URL
-      ? httpGateway(settings.PAYMENT_GATEWAY_URL, settings.PUBLIC_URL + paymentRoutes.webhook.path)
+      ? httpGateway(
+          settings.PAYMENT_GATEWAY_URL,
+          settings.PUBLIC_URL + paymentRoutes.webhook.path,
+        )
       : null,
     publicUrl: settings.PUBLIC_URL,
     secretKey: settings.SECRET_KEY,

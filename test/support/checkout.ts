@@ -54,7 +54,10 @@ export const buyTickets = (
       name: 'Ticket Buyer',
       email: `${randomUUID().slice(0, 13)}@example.com`,
       ...Object.fromEntries(
-        Object.entries(quantities).map(([id, count]) => [`quantity-${id}`, count]),
+        Object.entries(quantities).map(([id, count]) => [
+          `quantity-${id}`,
+          count,
+        ]),
       ),
       ...fields,
     },

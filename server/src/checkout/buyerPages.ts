@@ -47,7 +47,11 @@ export const serveBuyerPages = (app: FastifyInstance, services: Services) => {
     const typed = typedForm.parse({...(body as object)});
     const {wish, errors} = readOrderForm(offer, typed);
     if (!wish)
-      return sendPage(reply.code(400), 'shop/offer', offerPage(offer, typed, errors));
+      return sendPage(
+        reply.code(400),
+        'shop/offer',
+        offerPage(offer, typed, errors),
+      );
 
     const hold = await holdTickets(services, {offer, wish, networkAddress});
     if ('refusal' in hold)
@@ -57,20 +61,31 @@ export const serveBuyerPages = (app: FastifyInstance, services: Services) => {
       });
 
     const {orderId, unsent} = hold;
-    if (unsent) await waitBriefly(services, () => startCharge(services, unsent));
+    if (unsent)
+      await waitBriefly(services, () => startCharge(services, unsent));
     else await refreshOrder(services, orderId);
     return reply
-      .header('set-cookie', basketCookie(offer.event.id, orderId, services.publicUrl))
+      .header(
+        'set-cookie',
+        basketCookie(offer.event.id, orderId, services.publicUrl),
+      )
       .redirect(orderPath(orderId), 303);
   });
 
-  const sendOrder = async (reply: FastifyReply, id: string, hasReturned: boolean) => {
+  const sendOrder = async (
+    reply: FastifyReply,
+    id: string,
+    hasReturned: boolean,
+  ) => {
     const order = await refreshOrder(services, id);
     if (hasReturned && order.status !== 'pending')
       return reply.redirect(orderPath(order.id), 303);
     const view = orderPage(order, services.clock.now(), hasReturned);
     if (order.status === 'pending')
-      reply.header('refresh', REFRESH_SECONDS[view.isWaiting ? 'waiting' : 'held']);
+      reply.header(
+        'refresh',
+        REFRESH_SECONDS[view.isWaiting ? 'waiting' : 'held'],
+      );
     return sendPage(reply.header('x-robots-tag', 'noindex'), 'shop/order', {
       ...view,
       tickets: view.tickets.map(ticket => ({
@@ -86,12 +101,21 @@ export const serveBuyerPages = (app: FastifyInstance, services: Services) => {
     sendOrder(reply, params.id, true),
   );
 
-  app.post<Visit>(`${orderPath(':id')}/cancel`, page, async ({params}, reply) => {
-    await abandonOrder(services, await readOrder(services.db, params.id));
-    const {id, status, eventId, promoterMemberId} = await readOrder(services.db, params.id);
-    return reply.redirect(
-      status === 'failed' ? eventPath(eventId, promoterMemberId) : orderPath(id),
-      303,
-    );
-  });
+  app.post<Visit>(
+    `${orderPath(':id')}/cancel`,
+    page,
+    async ({params}, reply) => {
+      await abandonOrder(services, await readOrder(services.db, params.id));
+      const {id, status, eventId, promoterMemberId} = await readOrder(
+        services.db,
+        params.id,
+      );
+      return reply.redirect(
+        status === 'failed'
+          ? eventPath(eventId, promoterMemberId)
+          : orderPath(id),
+        303,
+      );
+    },
+  );
 };

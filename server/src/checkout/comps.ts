@@ -17,7 +17,8 @@ import {orderPath} from './links';
 
 const SHORTAGES = {
   sold_out: 'Not enough of these tickets are left. Raise their quantity first.',
-  in_baskets: 'The last of these tickets are in buyers’ baskets. Try again in a few minutes.',
+  in_baskets:
+    'The last of these tickets are in buyers’ baskets. Try again in a few minutes.',
 };
 
 const issueComps = async (
@@ -68,7 +69,12 @@ const issueComps = async (
     createdAt: now,
   };
   await insertRows('orders', venue.id, [order]).execute(trx);
-  await issueTickets(trx, venue.id, [{...order, night: event.night, paymentRef: null}], now);
+  await issueTickets(
+    trx,
+    venue.id,
+    [{...order, night: event.night, paymentRef: null}],
+    now,
+  );
   await recordActivity(trx, actor, {
     kind: 'comp_tickets',
     eventName: event.name,

@@ -59,7 +59,11 @@ export const concludeOrder = batched((services, venueId, endings: Ending[]) =>
     const orderIds = endings
       .filter(({verdict}) => !verdict || verdicts.includes(verdict))
       .map(({orderId}) => orderId);
-    const orders = await runPrepared<Released>(trx, RELEASE, [venueId, orderIds, now]);
+    const orders = await runPrepared<Released>(trx, RELEASE, [
+      venueId,
+      orderIds,
+      now,
+    ]);
     const typeIds = orders.flatMap(({lines}) =>
       lines.map(line => line.ticketTypeId),
     );
@@ -68,7 +72,9 @@ export const concludeOrder = batched((services, venueId, endings: Ending[]) =>
     const sold: OrderToIssue[] = [];
     for (const order of orders.filter(({status}) => status !== 'issued')) {
       const verdict = verdicts.find(({charge}) => charge.orderId === order.id);
-      const isPaid = verdict ? isPaidInFull(verdict) : totalOf(order.lines) === 0;
+      const isPaid = verdict
+        ? isPaidInFull(verdict)
+        : totalOf(order.lines) === 0;
       const shortage = stockRefusal(stock, order.lines);
       const hasStock = !shortage || (order.isHeld && shortage === 'in_baskets');
       if (order.status === 'pending' && order.isEventOn && isPaid && hasStock) {

@@ -120,7 +120,9 @@ const holdInBatch = batched(({db, clock}, venueId, requests: Request[]) =>
     const decide = (request: Request): Outcome => {
       const {order, charge} = draftOrder(request, now);
       const others = earlier.filter(({eventId}) => eventId === order.eventId);
-      const same = others.find(({submission}) => submission === order.submission);
+      const same = others.find(
+        ({submission}) => submission === order.submission,
+      );
       if (same) return {orderId: same.id};
       const refusal = stockRefusal(stock, order.lines);
       if (refusal) return {refusal};

@@ -33,7 +33,11 @@ export const issueTickets = async (
   const buyers = await matchCustomers(
     trx,
     venueId,
-    orders.map(order => ({order, name: order.buyerName, phone: order.buyerPhone})),
+    orders.map(order => ({
+      order,
+      name: order.buyerName,
+      phone: order.buyerPhone,
+    })),
   );
   const seats = buyers.flatMap(({order, customerId, searchText}) =>
     order.lines.flatMap(({ticketTypeId, quantity, priceCents}) =>

@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {HOLD_MINUTES, MAX_ORDER_TICKETS, shortageOf} from '@ropeline/core/orders';
+import {
+  HOLD_MINUTES,
+  MAX_ORDER_TICKETS,
+  shortageOf,
+} from '@ropeline/core/orders';
 import type {HoldRefusal} from './holdTickets';
 import {eventPath} from './links';
 import type {Offer} from './offer';
@@ -14,7 +18,8 @@ const OBSTACLES = {
     chip: 'Cancelled',
     icon: 'cross',
     title: 'This event is cancelled',
-    message: 'If you have tickets, the link in your e-mail shows how your refund stands.',
+    message:
+      'If you have tickets, the link in your e-mail shows how your refund stands.',
   },
   in_baskets: {
     chip: 'In other baskets',
@@ -49,7 +54,8 @@ const OBSTACLES = {
 };
 
 export const REFUSALS: Record<HoldRefusal, string> = {
-  sold_out: 'Some of these tickets have just sold out. Choose from what is left.',
+  sold_out:
+    'Some of these tickets have just sold out. Choose from what is left.',
   in_baskets: `Some of these tickets are in other baskets. Choose from what is left, or try again in ${HOLD_MINUTES} minutes.`,
   too_many: `You have reached the limit for now. Finish your open order, or try again in ${HOLD_MINUTES} minutes.`,
 };

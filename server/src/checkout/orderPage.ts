@@ -60,13 +60,25 @@ const issuedHeadline = ({event, tickets}: Order) => {
       'Its tickets will not be accepted at the door.',
     );
   return count === 1
-    ? say('check', 'Your ticket', 'Show this code at the door. It lets one person in, once.')
-    : say('check', 'Your tickets', 'Show these codes at the door. Each lets one person in, once.');
+    ? say(
+        'check',
+        'Your ticket',
+        'Show this code at the door. It lets one person in, once.',
+      )
+    : say(
+        'check',
+        'Your tickets',
+        'Show these codes at the door. Each lets one person in, once.',
+      );
 };
 
 const pendingHeadline = (order: Order, isHeld: boolean, isWaiting: boolean) => {
   if (order.event.status === 'cancelled')
-    return say('cross', 'This event is cancelled', 'Anything you have just paid will be refunded.');
+    return say(
+      'cross',
+      'This event is cancelled',
+      'Anything you have just paid will be refunded.',
+    );
   if (!isHeld)
     return say(
       'clock',
@@ -74,8 +86,16 @@ const pendingHeadline = (order: Order, isHeld: boolean, isWaiting: boolean) => {
       'These tickets are no longer held. If you have just paid, you will get them or a full refund, and an e-mail either way.',
     );
   return isWaiting
-    ? say('clock', 'Waiting for the payment service', 'This page updates by itself. You will not be charged twice.')
-    : say('card', 'Pay to get your tickets', 'You pay on the payment service’s own page, and then come back here.');
+    ? say(
+        'clock',
+        'Waiting for the payment service',
+        'This page updates by itself. You will not be charged twice.',
+      )
+    : say(
+        'card',
+        'Pay to get your tickets',
+        'You pay on the payment service’s own page, and then come back here.',
+      );
 };
 
 const headlineOf = (order: Order, isHeld: boolean, isWaiting: boolean) => {

@@ -51,5 +51,7 @@ export const forgetVisitors = async ({db, clock}: Services) => {
         and not exists(select from charges where order_id = orders.id and status = 'pending')
       returning id
     )
-    delete from ticket_holds where holder_id in (select id from forgotten)`.execute(db);
+    delete from ticket_holds where holder_id in (select id from forgotten)`.execute(
+    db,
+  );
 };

@@ -24,9 +24,5 @@ export const lockStock = async (
 ) => {
   await runPrepared(trx, LOCK, [venueId, ticketTypeIds]);
   // A statement of its own, to see the holds of whoever had the lock before.
-  return runPrepared<Stock>(trx, COUNT, [
-    venueId,
-    ticketTypeIds,
-    now,
-  ]);
+  return runPrepared<Stock>(trx, COUNT, [venueId, ticketTypeIds, now]);
 };

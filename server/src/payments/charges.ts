@@ -93,7 +93,12 @@ export const callOffCharges = (db: Db) =>
     .where('status', '=', 'pending')
     .returningAll();
 
-export const isPaidInFull = ({charge, status, amountCents, currency}: Verdict) =>
+export const isPaidInFull = ({
+  charge,
+  status,
+  amountCents,
+  currency,
+}: Verdict) =>
   status === 'paid' &&
   amountCents === charge.amountCents &&
   currency === charge.currency;

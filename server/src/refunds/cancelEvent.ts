@@ -19,7 +19,10 @@ export const cancelEvent = async (
       .set({status: 'cancelled'})
       .where('id', '=', eventId)
       .execute();
-    await recordActivity(trx, actor, {kind: 'event_cancelled', eventName: name});
+    await recordActivity(trx, actor, {
+      kind: 'event_cancelled',
+      eventName: name,
+    });
     return true;
   });
   if (!isNews) return;

@@ -45,7 +45,10 @@ export const refundEvent = async (
 ) => {
   const {status} = await findEvent(db, venue.id, eventId);
   if (status !== 'cancelled')
-    throw conflict('not_cancelled', 'Cancel the event before refunding everyone.');
+    throw conflict(
+      'not_cancelled',
+      'Cancel the event before refunding everyone.',
+    );
   const run = {memberId: member.id, afterSaleId: null};
   await db
     .insertInto('eventRefunds')

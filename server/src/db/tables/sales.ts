@@ -64,7 +64,12 @@ export type SaleTables = {
     cancelAt: Timestamp;
   };
   refunds: GatewayRow & {chargeId: string; saleId: string | null};
-  eventRefunds: {venueId: string; eventId: string; memberId: string; afterSaleId: string | null};
+  eventRefunds: {
+    venueId: string;
+    eventId: string;
+    memberId: string;
+    afterSaleId: string | null;
+  };
   orders: VenueRow & {
     eventId: string;
     submission: string;
