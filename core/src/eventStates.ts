@@ -1,8 +1,11 @@
 import type {TicketType, VenueEvent} from './contract/events';
-import type {Instant} from './nights';
+import {toMillis, type Instant} from './nights';
 import {saleStateOf, type SaleState} from './ticketSales';
 
 export type StockState = SaleState | 'sold_out';
+
+export const hasEnded = ({endsAt}: {endsAt: string}, at: Instant) =>
+  toMillis(endsAt) <= toMillis(at);
 
 export const typeStateOf = (
   event: VenueEvent,

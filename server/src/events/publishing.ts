@@ -1,5 +1,5 @@
 import type {EventStatus} from '@ropeline/core/contract/enums';
-import {toMillis} from '@ropeline/core/nights';
+import {hasEnded} from '@ropeline/core/eventStates';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {conflict} from '../http/errors';
@@ -16,7 +16,7 @@ const setStatus = (trx: Db, id: string, status: EventStatus) =>
 /** It needs no ticket type, since all its tickets may be sold elsewhere. */
 export const publishEvent = async (trx: Db, actor: Actor, id: string) => {
   const {event} = await openEdit(trx, actor, id);
-  if (toMillis(event.endsAt) <= toMillis(actor.now))
+  if (hasEnded(event, actor.now))
     throw conflict(
       'event_ended',
       'This event has ended. Change its date before putting it on sale.',

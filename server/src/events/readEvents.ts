@@ -14,9 +14,9 @@ export type EventRow = Selectable<Tables['events']>;
 const eventsOf = (db: Db, venueId: string) =>
   db.selectFrom('events').selectAll().where('venueId', '=', venueId);
 
-export const findEvent = async (db: Db, {venue}: Actor, eventId: string) =>
+export const findEvent = async (db: Db, venueId: string, eventId: string) =>
   found(
-    await eventsOf(db, venue.id).where('id', '=', eventId).executeTakeFirst(),
+    await eventsOf(db, venueId).where('id', '=', eventId).executeTakeFirst(),
   );
 
 const describe = ({db, publicUrl}: Services, rows: EventRow[], now: Date) =>
@@ -35,7 +35,7 @@ export const readEvent = async (
   actor: Actor,
   eventId: string,
 ) => {
-  const row = await findEvent(services.db, actor, eventId);
+  const row = await findEvent(services.db, actor.venue.id, eventId);
   const [event] = await describe(services, [row], actor.now);
   return found(event);
 };

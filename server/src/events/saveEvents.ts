@@ -78,7 +78,7 @@ export const copyEvent = async (
   id: string,
   night: string,
 ) => {
-  const event = await findEvent(trx, actor, id);
+  const event = await findEvent(trx, actor.venue.id, id);
   const ticketTypes = (await typesOfEvent(trx, id)).map(type =>
     omit(type, ['id']),
   );
@@ -88,7 +88,7 @@ export const copyEvent = async (
 };
 
 export const deleteDraft = async (trx: Db, actor: Actor, id: string) => {
-  if ((await findEvent(trx, actor, id)).status !== 'draft')
+  if ((await findEvent(trx, actor.venue.id, id)).status !== 'draft')
     throw conflict(
       'not_a_draft',
       'Only a draft can be deleted. Cancel a published event instead.',

@@ -27,7 +27,7 @@ export const openEdit = async (
   actor: Actor,
   eventId: string,
 ): Promise<Edit> => {
-  const event = await findEvent(trx, actor, eventId);
+  const event = await findEvent(trx, actor.venue.id, eventId);
   if (event.status === 'cancelled')
     throw conflict(
       'event_cancelled',

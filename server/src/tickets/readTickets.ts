@@ -33,7 +33,7 @@ export const listTickets = async (
   eventId: string,
   {search = '', status, after}: TicketQuery,
 ) => {
-  await findEvent(db, actor, eventId);
+  await findEvent(db, actor.venue.id, eventId);
   const rows = await ticketsOf(db, actor.venue.id)
     .where(eb => eb.and({eventId, status}))
     .where(eb =>
@@ -66,7 +66,7 @@ export const readTicket = async (
       .where('id', '=', ticketId)
       .executeTakeFirst(),
   );
-  const event = await findEvent(db, actor, ticket.eventId);
+  const event = await findEvent(db, actor.venue.id, ticket.eventId);
   const isSendable =
     ticket.orderId !== null &&
     isStanding({status: ticket.status, eventStatus: event.status});
