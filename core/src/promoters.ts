@@ -43,6 +43,12 @@ export const overrunOf = (allowance: Allowance, added: Heads) => {
   return added.comps > allowance.compsLeft ? 'comps' : null;
 };
 
+/** Once a party has arrived, a used comp could otherwise be taken back and given again. */
+export const promoterMayChange = (entry: {
+  allTime: boolean;
+  arrivedCount: number;
+}) => !entry.allTime && entry.arrivedCount === 0;
+
 export const payoutOf = (
   night: Pick<Earnings, 'arrived' | 'tickets'> &
     Pick<PromoterTerms, 'perArrivalCents' | 'perTicketCents'>,

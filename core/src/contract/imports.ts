@@ -103,15 +103,13 @@ const ticketRow = checkedRow.extend({
 });
 export type TicketRow = z.infer<typeof ticketRow>;
 
-export const guestImportOptions = z.object({
+const guestBatch = z.object({
   night,
+  rows,
   promoterMemberId: id.nullish(),
   comp: z.boolean().optional().describe('Makes every party comp.'),
   compUntil: clockTime.nullish(),
 });
-export type GuestImportOptions = z.infer<typeof guestImportOptions>;
-
-const guestBatch = guestImportOptions.extend({rows});
 export type GuestBatch = z.infer<typeof guestBatch>;
 
 const ticketBatch = z.object({eventId: id, rows});

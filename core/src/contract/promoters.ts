@@ -36,6 +36,7 @@ const ticketLink = z.object({
   eventName: z.string(),
   night: z.string(),
   url: z.string(),
+  sold: z.int(),
 });
 export type TicketLink = z.infer<typeof ticketLink>;
 

@@ -1,6 +1,6 @@
 import type {EntryChanges} from '@ropeline/core/contract/guests';
 import {nightOf} from '@ropeline/core/nights';
-import {headsOf} from '@ropeline/core/promoters';
+import {headsOf, promoterMayChange} from '@ropeline/core/promoters';
 import type {Actor} from '../accounts/authorize';
 import {readPhone} from '../customers/matchCustomers';
 import {rematchCustomer} from '../customers/rematchCustomer';
@@ -19,8 +19,7 @@ const hasArrived = (consequence: string) =>
 const entryToChange = async (trx: Db, actor: Actor, id: string) => {
   const entry = await findEntry(trx, actor, id);
   await assertWithinAllowance(trx, actor, entry.night, headsOf([]));
-  // Or a comp that was used could be taken back and given again.
-  if (ownPromoterId(actor) && entry.arrivedCount > 0)
+  if (ownPromoterId(actor) && !promoterMayChange(entry))
     throw hasArrived('only the venue can change it');
   return entry;
 };

@@ -13,6 +13,9 @@ type Night = Omit<PromoterEarnings['nights'][number], 'payoutCents'> & {
   memberId: string;
 };
 
+/** SQL for the tickets `t` that count as sold. */
+export const isEarning = sql`t.status in ('valid', 'checked_in')`;
+
 const readNights = async (db: Db, actor: Actor, {from, to}: NightRange) => {
   const venueId = actor.venue.id;
   const ownId = ownPromoterId(actor);
@@ -29,7 +32,7 @@ const readNights = async (db: Db, actor: Actor, {from, to}: NightRange) => {
       union all
       select promoter_member_id, night, 0, 0, count(*) from events e join tickets t using (venue_id)
       where ${wanted} and t.event_id = e.id
-        and t.status in ('valid', 'checked_in') and e.status <> 'cancelled'
+        and ${isEarning} and e.status <> 'cancelled'
       group by night, promoter_member_id
     ), nights as (
       select member_id, night, sum(listed) as listed, sum(arrived) as arrived, sum(tickets) as tickets

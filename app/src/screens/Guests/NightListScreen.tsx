@@ -1,0 +1,133 @@
+import type {GuestEntry} from '@ropeline/core/contract/guests';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {useConfirmDiscard} from '../../components/form/useLeaveGuard';
+import type {Submission} from '../../components/form/useSchemaForm';
+import {IconButton} from '../../components/IconButton';
+import {ListDetail} from '../../components/ListDetail';
+import {NightPicker} from '../../components/NightPicker';
+import {Screen} from '../../components/Screen';
+import {useGo} from '../../navigation/useGo';
+import {useNightParam} from '../../navigation/useNightParam';
+import {useTonight} from '../../store/clock';
+import {useCan, useVenue} from '../../store/hooks';
+import {useLayout} from '../../utils/useLayout';
+import {AllowanceCard} from '../Promoters/AllowanceCard';
+import {useAllowance} from '../Promoters/useAllowance';
+import {EntryCard} from './EntryCard';
+import {EntryList} from './EntryList';
+import {ListSnapshot} from './ListSnapshot';
+
+export const NightListScreen = () => {
+  const {t} = useTranslation();
+  const go = useGo();
+  const venue = useVenue();
+  const {split} = useLayout();
+  const [night, setNight] = useNightParam();
+  const isTonight = night === useTonight();
+  const allowance = useAllowance(night);
+  const mayEdit = useCan('guests.edit') && !allowance?.isClosed;
+  const mayOpenDoor = useCan('door.open');
+  const isPromoter = useCan('promoters.own');
+
+  const confirmDiscard = useConfirmDiscard();
+  const card = useRef<Submission>(null);
+  const [editing, setEditing] = useState<{key: number; entry?: GuestEntry}>({
+    key: 0,
+  });
+  const startCard = (entry?: GuestEntry) =>
+    setEditing(({key}) => ({key: key + 1, entry}));
+  const mayLeaveCard = async () => !card.current?.unsaved || confirmDiscard();
+
+  const open = async (entry?: GuestEntry) => {
+    if (!split) go.to('GuestEditor', {id: entry?.id, night});
+    else if (await mayLeaveCard()) startCard(entry);
+  };
+  const pickNight = async (picked: string) => {
+    if (!(await mayLeaveCard())) return;
+    setNight(picked);
+    startCard();
+  };
+  const openImport = () => go.to('GuestImport', {night});
+
+  const figures = (
+    <>
+      <ListSnapshot night={night} />
+      {allowance && <AllowanceCard allowance={allowance} />}
+    </>
+  );
+
+  return (
+    <Screen
+      band
+      scroll={false}
+      width="full"
+      title={t('guests.title')}
+      subtitle={venue.name}
+      actions={
+        <>
+          {mayEdit && (
+            <IconButton
+              icon={FileUp}
+              label={t('guests.import')}
+              onPress={openImport}
+            />
+          )}
+          {isPromoter && (
+            <IconButton
+              icon={Wallet}
+              label={t('promoters.ownTitle')}
+              onPress={() => go.to('OwnEarnings')}
+            />
+          )}
+          {mayOpenDoor && isTonight && (
+            <IconButton
+              icon={DoorOpen}
+              label={t('guests.openDoor')}
+              onPress={() => go.to('Door')}
+            />
+          )}
+        </>
+      }
+      footer={
+        mayEdit &&
+        !split && <Button icon={Plus} label={t('guests.add')} onPress={open} />
+      }>
+      <ListDetail
+        list={
+          <EntryList
+            night={night}
+            header={
+              <>
+                <NightPicker night={night} onChange={pickNight} />
+                {!split && figures}
+              </>
+            }
+            selectedId={split ? editing.entry?.id : undefined}
+            {...(mayEdit && {onOpen: open, onImport: openImport})}
+          />
+        }
+        detail={
+          <>
+            {figures}
+            {mayEdit && (
+              <EntryCard
+                key={`${night} ${editing.key}`}
+                ref={card}
+                entry={editing.entry}
+                night={night}
+                onDone={startCard}
+                onClose={open}
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {SelectBox} from '../../components/form/SelectBox';
+import {usePromoterOptions} from './usePromoterOptions';
+
+type Props = {value: string | null; onChange: (id: string | null) => void};
+
+/** Picks whose list a party is on. Absent when there is nobody to pick. */
+export const PromoterBox = ({value, onChange}: Props) => {
+  const {t} = useTranslation();
+  const promoters = usePromoterOptions(value);
+  if (promoters.length === 0) return null;
+
+  return (
+    <SelectBox
+      label={t('guests.fields.promoter')}
+      optional
+      options={[{value: null, label: t('common.none')}, ...promoters]}
+      value={value}
+      onChange={onChange}
+    />
+  );
+};
