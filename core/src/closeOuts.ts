@@ -1,5 +1,10 @@
 import {sumBy} from 'es-toolkit';
-import type {CashFigures, Drawer, SignOff} from './contract/closeOuts';
+import type {
+  CashFigures,
+  Drawer,
+  LateCash,
+  SignOff,
+} from './contract/closeOuts';
 import {
   MINUTE_MS,
   nightEnd,
@@ -20,6 +25,9 @@ export const expectedCash = (figures: CashFigures) =>
 export const cashDifference = (figures: CashFigures, countedCents: number) =>
   countedCents - expectedCash(figures);
 
+export const lateTotal = (late: LateCash[]) =>
+  sumBy(late, ({amountCents}) => amountCents);
+
 /**
  * The difference had every phone synced in time. Cash that moved after the
  * count, as a later refund always did, cannot explain the count.
@@ -30,10 +38,7 @@ export const differenceInHindsight = ({
   late,
 }: SignOff) =>
   differenceCents -
-  sumBy(
-    late.filter(({kind, at}) => kind !== 'refund' && at <= signedAt),
-    ({amountCents}) => amountCents,
-  );
+  lateTotal(late.filter(({kind, at}) => kind !== 'refund' && at <= signedAt));
 
 export const isInUse = (drawer: Drawer) =>
   drawer.signOff !== null ||

@@ -1,0 +1,53 @@
+import {
+  activityGroup,
+  type ActivityGroup,
+} from '@ropeline/core/contract/activity';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useActivityInfiniteQuery} from '../../api/activity';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {Segments} from '../../components/Segments';
+import {ActivityRow} from './ActivityRow';
+
+export const ActivityScreen = () => {
+  const {t} = useTranslation();
+  const [group, setGroup] = useState<ActivityGroup>();
+  const query = useActivityInfiniteQuery({query: {group}});
+
+  return (
+    <Screen
+      title={t('activity.title')}
+      scroll={false}
+      toolbar={
+        <Segments
+          label={t('activity.filter')}
+          options={[
+            {value: undefined, label: t('common.all')},
+            ...activityGroup.options.map(value => ({
+              value,
+              label: t(`activity.groups.${value}`),
+            })),
+          ]}
+          value={group}
+          onChange={setGroup}
+        />
+      }>
+      <PagedList
+        key={group}
+        query={query}
+        renderItem={line => <ActivityRow line={line} />}
+        empty={
+          <EmptyState
+            picture="list"
+            title={t('activity.empty.title')}
+            message={t(
+              group ? 'activity.empty.filtered' : 'activity.empty.message',
+            )}
+          />
+        }
+      />
+    </Screen>
+  );
+};

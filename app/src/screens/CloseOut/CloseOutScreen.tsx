@@ -1,0 +1,76 @@
+import {isInUse} from '@ropeline/core/closeOuts';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useDrawersQuery} from '../../api/closeOuts';
+import {ListDetail} from '../../components/ListDetail';
+import {NightPicker} from '../../components/NightPicker';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {Stack} from '../../components/Stack';
+import {contentWidth, GUTTER} from '../../constants/theme';
+import {useGo} from '../../navigation/useGo';
+import {useNightParam} from '../../navigation/useNightParam';
+import {useLayout} from '../../utils/useLayout';
+import {DrawerActions} from './DrawerActions';
+import {DrawerDetail} from './DrawerDetail';
+import {DrawerList} from './DrawerList';
+
+export const CloseOutScreen = () => {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {split} = useLayout();
+  const [night, setNight] = useNightParam();
+  const query = useDrawersQuery({params: {night}});
+  const drawers = query.currentData ?? [];
+
+  const [pickedId, setPickedId] = useState<string>();
+  const picked =
+    drawers.find(({memberId}) => memberId === pickedId) ??
+    drawers.find(isInUse) ??
+    drawers[0];
+  // Another door's first sale must not swap the drawer that is being counted.
+  if (picked && picked.memberId !== pickedId) setPickedId(picked.memberId);
+
+  return (
+    <Screen title={t('closeOut.title')} width="full" scroll={false}>
+      <ListDetail
+        list={
+          <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
+            <Stack style={styles.picker}>
+              <NightPicker night={night} onChange={setNight} />
+            </Stack>
+            <QueryView query={query}>
+              {loaded => (
+                <DrawerList
+                  night={night}
+                  drawers={loaded}
+                  selected={split ? picked : undefined}
+                  onOpen={({memberId}) =>
+                    split
+                      ? setPickedId(memberId)
+                      : go.to('CashDrawer', {memberId, night})
+                  }
+                />
+              )}
+            </QueryView>
+          </ScrollView>
+        }
+        detail={
+          picked && (
+            <Stack key={night + picked.memberId} gap={20} style={styles.detail}>
+              <DrawerDetail drawer={picked} />
+              <DrawerActions drawer={picked} />
+            </Stack>
+          )
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, gap: 16, paddingVertical: 16},
+  picker: {paddingHorizontal: GUTTER},
+  detail: {width: '100%', maxWidth: contentWidth.narrow, alignSelf: 'center'},
+});
