@@ -42,8 +42,9 @@ create table reservations (
   foreign key (venue_id, customer_id) references customers,
   foreign key (venue_id, table_id) references tables,
   foreign key (venue_id, server_member_id) references members (venue_id, id),
+  -- Deferrable, so that it is checked once a statement has moved all of its holds.
   constraint one_party_per_table exclude using gist (table_id with =, hold with &&)
-    where (status in ('booked', 'confirmed', 'seated'))
+    where (status in ('booked', 'confirmed', 'seated')) deferrable
 );
 create index on reservations (venue_id, night, starts_at, id);
 create index on reservations (table_id, night);
