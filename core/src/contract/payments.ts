@@ -18,7 +18,7 @@ const paymentOptions = z.object({
 });
 export type PaymentOptions = z.infer<typeof paymentOptions>;
 
-const withPassword = z.object({
+export const withPassword = z.object({
   password: z
     .string('required')
     .min(1, 'required')

@@ -1,5 +1,20 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import type {AreaScreens} from '../../navigation/declarations';
+import {PaymentSettingsScreen} from './PaymentSettingsScreen';
 
-export type PaymentsParams = Record<never, never>;
+export type PaymentsParams = {PaymentSettings: undefined};
 
-export const paymentsScreens: AreaScreens<PaymentsParams> = {};
+export const paymentsScreens: AreaScreens<PaymentsParams> = {
+  PaymentSettings: {
+    component: PaymentSettingsScreen,
+    path: 'settings/payments',
+    title: 'payments.title',
+    permission: 'setup.manage',
+    listed: {
+      in: 'venueSettings',
+      icon: CreditCard,
+      order: 60,
+      hint: 'payments.hint',
+    },
+  },
+};

@@ -1,0 +1,59 @@
+import type {NewCardSale} from '@ropeline/core/contract/cardSales';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  followCard,
+  type CardDecision,
+  type CardEnding,
+} from '../../api/followCard';
+import {toast} from '../../components/toast';
+import {useFormat} from '../../store/useFormat';
+
+/** Charges on mount. A card that is left undecided is cancelled. */
+export const useCardAttempt = (
+  request: NewCardSale,
+  onEnd: (ending: CardEnding) => void,
+) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [isAnswered, setAnswered] = useState<boolean>();
+  const [decision, setDecision] = useState<CardDecision>();
+  const card = useRef<ReturnType<typeof followCard>>(null);
+  const isReplaced = useRef(false);
+
+  const end = useEffectEvent(onEnd);
+  const start = useEffectEvent(() => {
+    const amount = format.money(request.amountCents);
+    const reportLate = (ending: CardEnding) => {
+      if (isReplaced.current) return;
+      if ('sale' in ending && ending.sale.status === 'paid')
+        toast.info(t('payments.card.paidLate', {amount}));
+      if ('refusal' in ending && ending.refusal.code === 'sale_closed')
+        toast.error(ending.refusal.message);
+    };
+
+    let isShown = true;
+    const followed = followCard(request, setAnswered);
+    card.current = followed;
+    void followed.ending.then(ending =>
+      isShown ? end(ending) : reportLate(ending),
+    );
+    return () => {
+      isShown = false;
+      followed.decide('cancel');
+    };
+  });
+  useEffect(() => start(), []);
+
+  return {
+    /** Undefined until the first call has ended. */
+    isAnswered,
+    decision,
+    decide: (made: CardDecision) => {
+      setDecision(earlier => earlier ?? made);
+      card.current?.decide(made);
+    },
+    /** The server undoes a replaced card, so its result is no news. */
+    markReplaced: () => void (isReplaced.current = true),
+  };
+};
