@@ -52,12 +52,12 @@ export const tickets = {
     email: {
       action: 'Resend by e-mail',
       hint: 'Correct it here if it was mistyped.',
-      done: 'Tickets mailed to {{to}}',
+      done: 'The e-mail is on its way',
     },
     phone: {
       action: 'Text the ticket',
       hint: 'The text has a link to all of the order’s tickets.',
-      done: 'Link texted to {{to}}',
+      done: 'The text is on its way',
     },
   },
   void: {
