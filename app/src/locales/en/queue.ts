@@ -1,6 +1,37 @@
 import type {Refusal} from '@ropeline/core/contract/operations';
 
 export const queue = {
+  title: 'Sync status',
+  offline: 'Offline – {{count}} pending',
+  attention_one: '1 needs attention',
+  attention_other: '{{count}} need attention',
+  storageFull: 'Storage is full',
+  storageFullHint:
+    'This device can’t save the door’s work. Free some space on it.',
+  offlineTitle: 'Working offline',
+  offlineHint:
+    'Keep going. Everything is saved on this device, and is sent as soon as the server answers.',
+  onlineTitle: 'Connected',
+  onlineHint: 'Every door sees the same night.',
+  pending: 'Pending',
+  lastSync: 'Last sync',
+  never: 'Never',
+  syncNow: 'Sync now',
+  waiting: 'Waiting to be sent',
+  more: 'And {{count}} earlier',
+  refused: 'Needs attention',
+  refusedHint: 'The server refused these. A manager sees them under Flags.',
+  dismiss: 'Dismiss',
+  operations: {
+    admit: 'Ticket checked in',
+    arrive: '{{count}} arrived',
+    undo: 'Check-in undone',
+    taps: 'Counter taps',
+    cash_sale: '{{amount}} in cash',
+    withdraw: 'Scan or sale called off',
+  },
+  leftBehindTitle: 'Door work is waiting on this device',
+  leftBehind: 'It will be sent when {{name}} signs in here.',
   notSaved:
     'Not saved: this device’s storage is full. Free some space and try again.',
   refusals: {

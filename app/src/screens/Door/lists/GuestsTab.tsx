@@ -1,0 +1,57 @@
+import {headcount} from '@ropeline/core/door/headcount';
+import {listedParties} from '@ropeline/core/door/parties';
+import {listTotals} from '@ropeline/core/door/snapshots';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
+import {useTonight} from '../../../store/clock';
+import {Figures} from '../hub/Figures';
+import {useHub} from '../hub/useHub';
+import {PartyList} from './PartyList';
+import {useEditors} from './useEditors';
+import {useReading} from './useReading';
+
+export const GuestsTab = () => {
+  const {t} = useTranslation();
+  const {book} = useHub();
+  const night = useTonight();
+  const edit = useEditors().guest_list;
+  const add = edit && {
+    icon: UserPlus,
+    label: t('door.guests.add'),
+    onPress: edit,
+  };
+  const {parties, totals} = useReading(
+    book,
+    [night, book.entries.version],
+    () => ({
+      parties: listedParties(book, night),
+      totals: listTotals(book, night),
+    }),
+  );
+
+  return (
+    <PartyList
+      parties={parties}
+      snapshot={
+        <Figures
+          figures={[
+            [t('door.guests.parties'), totals.parties],
+            [t('door.guests.people'), totals.people],
+            [t('door.guests.arrived'), headcount(book, night).guest_list],
+          ]}
+        />
+      }
+      empty={
+        <EmptyState
+          picture="list"
+          title={t('door.guests.empty')}
+          message={t('door.emptyHint')}
+          action={add}
+        />
+      }
+      action={add && parties.length > 0 && <IconButton {...add} />}
+    />
+  );
+};

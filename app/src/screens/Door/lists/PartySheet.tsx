@@ -1,0 +1,115 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
+import {DetailRow} from '../../../components/DetailRow';
+import {Inline} from '../../../components/Inline';
+import {MarkNotice} from '../../../components/MarkNotice';
+import {Notice} from '../../../components/Notice';
+import {RowGroup} from '../../../components/RowGroup';
+import {Sheet} from '../../../components/Sheet';
+import {useCan} from '../../../store/hooks';
+import {useFormat} from '../../../store/useFormat';
+import type {ShownParty} from './describeParty';
+import {PartyBadges} from './PartyBadges';
+import {useEditors} from './useEditors';
+import type {PartyActions} from './usePartyActions';
+
+type Props = {shown: ShownParty; actions: PartyActions};
+
+/** All that is known of a party, with a button for all that can be done. */
+export const PartySheet = ({shown, actions}: Props) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {party, mark, note, badges, lastArrivalAt} = shown;
+  const edit = useEditors()[party.source];
+  const canCharge = useCan('door.charge') && shown.isUnpaid;
+  const {id, phone} = party.row;
+
+  const facts: ShownParty['facts'] = [
+    ['arrived', `${shown.arrived}/${shown.size}`],
+    ['lastArrival', lastArrivalAt !== null && format.time(lastArrivalAt)],
+    ...shown.facts,
+    ['phone', phone !== null && format.phone(phone)],
+  ];
+
+  const footer = (
+    <Inline wrap gap={8}>
+      {edit && (
+        <Button
+          variant="outlined"
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={() => {
+            actions.close();
+            edit(id);
+          }}
+          style={styles.shared}
+        />
+      )}
+      {shown.undoableId !== null && (
+        <Button
+          variant="outlined"
+          icon={Undo2}
+          label={t('door.party.undoLast')}
+          onPress={() => actions.onAction('undo', shown)}
+          style={styles.shared}
+        />
+      )}
+      {canCharge && (
+        <Button
+          variant={shown.awaited > 0 ? 'outlined' : 'main'}
+          size="large"
+          icon={Banknote}
+          label={t('door.charge.cover')}
+          onPress={() => actions.show('charge', party)}
+          style={styles.whole}
+        />
+      )}
+      {shown.awaited > 0 && (
+        <Button
+          size="large"
+          icon={Check}
+          label={t('door.party.checkIn')}
+          onPress={() => actions.onAction('arrive', shown)}
+          style={styles.whole}
+        />
+      )}
+    </Inline>
+  );
+
+  return (
+    <Sheet
+      title={shown.name}
+      subtitle={t(`door.party.sources.${party.source}`)}
+      footer={footer}
+      onClose={actions.close}>
+      {badges.length > 0 && (
+        <Inline wrap gap={4}>
+          <PartyBadges badges={badges} />
+        </Inline>
+      )}
+      {mark && <MarkNotice mark={mark} />}
+      {note ? <Notice tone="neutral" message={note} /> : null}
+      <RowGroup>
+        {facts.map(([name, value]) =>
+          value ? (
+            <DetailRow
+              key={name}
+              label={t(`door.party.facts.${name}`)}
+              value={value}
+            />
+          ) : null,
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  shared: {flexGrow: 1},
+  whole: {width: '100%'},
+});

@@ -1,0 +1,62 @@
+import {reservedParties} from '@ropeline/core/door/parties';
+import {reservationTotals} from '@ropeline/core/door/snapshots';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
+import {useTonight} from '../../../store/clock';
+import {useFormat} from '../../../store/useFormat';
+import {Figures} from '../hub/Figures';
+import {useHub} from '../hub/useHub';
+import {PartyList} from './PartyList';
+import {useEditors} from './useEditors';
+import {useReading} from './useReading';
+
+export const ReservationsTab = () => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {book} = useHub();
+  const night = useTonight();
+  const edit = useEditors().reservation;
+  const add = edit && {
+    icon: Plus,
+    label: t('door.reservations.add'),
+    onPress: edit,
+  };
+  const {parties, totals} = useReading(
+    book,
+    [night, book.reservations.version],
+    () => ({
+      parties: reservedParties(book, night),
+      totals: reservationTotals(book, night),
+    }),
+  );
+
+  return (
+    <PartyList
+      parties={parties}
+      snapshot={
+        <Figures
+          figures={[
+            [t('door.reservations.count'), totals.count],
+            [t('door.reservations.covers'), totals.covers],
+            [t('door.reservations.seated'), totals.seated],
+            [
+              t('door.reservations.minSpend'),
+              format.money(totals.minSpendCents),
+            ],
+          ]}
+        />
+      }
+      empty={
+        <EmptyState
+          picture="table"
+          title={t('door.reservations.empty')}
+          message={t('door.emptyHint')}
+          action={add}
+        />
+      }
+      action={add && parties.length > 0 && <IconButton {...add} />}
+    />
+  );
+};
