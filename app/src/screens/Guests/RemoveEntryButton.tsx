@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useRemoveGuestEntryMutation} from '../../api/guests';
 import {Button} from '../../components/Button';
 import {toast} from '../../components/toast';
-import {useAction} from '../../components/useAction';
 import {useConfirm} from '../../components/useConfirm';
+import {useSheetAction} from '../../components/useSheetAction';
 
 type Props = {
   entry: GuestEntry;
@@ -18,7 +18,7 @@ export const RemoveEntryButton = ({entry, onConfirmed, onRemoved}: Props) => {
   const confirm = useConfirm();
   const [remove] = useRemoveGuestEntryMutation();
   const {id, name, allTime} = entry;
-  const {run, busy} = useAction(async () => {
+  const {run, busy, notice} = useSheetAction(async () => {
     const isConfirmed = await confirm({
       title: t('guests.remove.title', {name}),
       message: t(
@@ -34,12 +34,15 @@ export const RemoveEntryButton = ({entry, onConfirmed, onRemoved}: Props) => {
     onRemoved();
   });
   return (
-    <Button
-      variant="danger"
-      icon={Trash}
-      label={t('guests.remove.action')}
-      busy={busy}
-      onPress={run}
-    />
+    <>
+      {notice}
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={t('guests.remove.action')}
+        busy={busy}
+        onPress={run}
+      />
+    </>
   );
 };
