@@ -204,7 +204,7 @@ input[aria-invalid='true'] {
   background: var(--tint);
   color: var(--accent-text);
 }
-.badge.check {
+.badge-check {
   background: #e8f5e9;
   color: #2e7d32;
 }
@@ -213,7 +213,7 @@ input[aria-invalid='true'] {
   border-radius: 12px;
   background: var(--tint);
 }
-.badge.cross,
+.badge-cross,
 .note.error {
   background: #ffebee;
   color: var(--red);
@@ -305,6 +305,17 @@ progress::-moz-progress-bar {
     600 18px Menlo,
     Consolas,
     monospace;
+}
+
+/* On a phone, the first code should show without scrolling. */
+@media (max-width: 879px) {
+  .shop:has(.pass) .poster {
+    min-height: 0;
+  }
+  .shop:has(.pass) h1 {
+    padding-top: 20px;
+    font-size: 24px;
+  }
 }
 
 @media screen and (min-width: 880px) {

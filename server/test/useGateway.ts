@@ -15,6 +15,7 @@ export const soon = read => expect.poll(read, {timeout: 10_000});
  */
 export const useGateway = async () => {
   const gateway = await startGateway();
+  afterAll(gateway.stop);
   // The server's address is not known until it has started.
   const webhookUrl = {toJSON: () => `${server.url}/payments/webhook`};
   const payments = httpGateway(gateway.url, webhookUrl);

@@ -1,17 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import type {NewComps} from '@ropeline/core/contract/orders';
-import {toMillis} from '@ropeline/core/nights';
+import {hasEnded} from '@ropeline/core/eventStates';
 import {stockRefusal} from '@ropeline/core/orders';
 import type {Actor} from '../accounts/authorize';
 import {recordActivity} from '../activity/recordActivity';
 import {readPhone} from '../customers/matchCustomers';
 import {insertRows} from '../db/bulk';
 import type {Db} from '../db/database';
+import {findEvent} from '../events/readEvents';
 import {lockStock} from '../events/stock';
 import {conflict, found} from '../http/errors';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
-import {findEvent} from './findEvent';
 import {issueTickets} from './issueTickets';
 import {orderPath} from './links';
 
@@ -46,7 +46,7 @@ const issueComps = async (
       .where('id', '=', ticketTypeId)
       .executeTakeFirst(),
   );
-  if (event.status === 'cancelled' || toMillis(event.endsAt) <= now.getTime())
+  if (event.status === 'cancelled' || hasEnded(event, now))
     throw conflict('event_over', 'This event is over or cancelled.');
   const lines = [{ticketTypeId, name: type.name, quantity, priceCents: 0}];
   const stock = await lockStock(trx, venue.id, [ticketTypeId], now);

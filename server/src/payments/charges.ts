@@ -14,10 +14,8 @@ export type StoredCharge = Selectable<Tables['charges']>;
 /** How a charge ended. Pending here means given up, but still watched. */
 export type Verdict = Money & {charge: StoredCharge; status: GatewayStatus};
 
-/** Whoever saves a charge or a refund asks first. Then the sweep takes over. */
-export const firstCheckAfter = (now: Date) =>
-  new Date(now.getTime() + 5000).toISOString();
-
+// Whoever saves a charge asks about it first. Then the sweep takes over.
+const FIRST_CHECK_MS = 5000;
 // A request that we gave up on may yet reach the gateway.
 const WATCH_UNKNOWN_MS = 60 * MINUTE_MS;
 
@@ -35,7 +33,7 @@ export const newCharge = (
   payUrl: null,
   status: 'pending',
   createdAt: now.toISOString(),
-  checkAt: firstCheckAfter(now),
+  checkAt: new Date(now.getTime() + FIRST_CHECK_MS).toISOString(),
   cancelAt: new Date(now.getTime() + openMinutes * MINUTE_MS).toISOString(),
   ...fields,
 });

@@ -2,6 +2,8 @@ import {sql} from 'kysely';
 import type {Services} from '../services';
 
 const SWEEP_MS = 1000;
+// Ends just before a tick, so that a backlog is taken up again at once.
+const TURN_MS = 3800;
 const ASKED_AT_ONCE = 32;
 // Leaves room inside the 5 seconds in which a door is promised an answer.
 const PATIENCE_MS = 3500;
@@ -32,7 +34,7 @@ export const sweep = <Item>(
   work: (services: Services, item: Item) => Promise<unknown>,
 ) =>
   services.background.every(SWEEP_MS, name, async () => {
-    const until = performance.now() + 3.8 * SWEEP_MS;
+    const until = performance.now() + TURN_MS;
     while (performance.now() < until) {
       const items = await find(services);
       const succeeded = await Promise.all(

@@ -1,6 +1,6 @@
 import type {Actor} from '../accounts/authorize';
 import {recordActivity} from '../activity/recordActivity';
-import {findEvent} from '../checkout/findEvent';
+import {findEvent} from '../events/readEvents';
 import {callOffCharges} from '../payments/charges';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';

@@ -1,8 +1,8 @@
 import type {RefundProgress} from '@ropeline/core/contract/refunds';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
-import {findEvent} from '../checkout/findEvent';
 import type {Db, Tables} from '../db/database';
+import {findEvent} from '../events/readEvents';
 import {conflict, found} from '../http/errors';
 import {readVenue} from '../payments/readVenue';
 import type {Services} from '../services';
