@@ -12,9 +12,10 @@ const inOurCentury = (text: string) => text >= '2000' && text < '2100';
 export const night = z.iso.date('date').refine(inOurCentury, 'date');
 /** `HH:mm` on the venue's wall clock. */
 export const clockTime = z.iso.time({precision: -1, error: 'time'});
-/** ISO 8601 with a zone. The server always answers in UTC. */
+/** ISO 8601 with a zone. It is read as, and always answered in, UTC. */
 export const instant = z.iso
-  .datetime({offset: true, error: 'date'})
+  .datetime({offset: true, error: 'date', abort: true})
+  .overwrite(text => new Date(text).toISOString())
   .refine(inOurCentury, 'date');
 
 export const amount = z

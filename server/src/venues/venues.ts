@@ -4,6 +4,7 @@ import {spansCutoff} from '@ropeline/core/covers';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {conflict} from '../http/errors';
+import {retimeHolds} from '../reservations/retimeHolds';
 import type {Services} from '../services';
 import {changeVenue, lockVenue} from './lock';
 
@@ -73,10 +74,11 @@ export const isCurrencyLocked = async (db: Db, venueId: string) => {
 
 export const editVenue = (
   services: Services,
-  {venue}: Actor,
+  actor: Actor,
   changes: VenueChanges,
 ) =>
-  changeVenue(services, venue.id, async trx => {
+  changeVenue(services, actor.venue.id, async trx => {
+    const {venue} = actor;
     const {name, currency, nightCutoff} = {...venue, ...changes};
     if (
       currency !== venue.currency &&
@@ -99,6 +101,7 @@ export const editVenue = (
         `The ${split.fromTime}–${split.toTime} cover would run past this cut-off. Change that cover first.`,
       );
     }
+    await retimeHolds(trx, actor, {...venue, ...changes});
     return trx
       .updateTable('venues')
       .set({...changes, name})
