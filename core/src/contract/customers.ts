@@ -64,7 +64,7 @@ export const customerRoutes = {
   list: route({
     method: 'GET',
     path: '/customers',
-    summary: 'List or search the customers, by name',
+    summary: 'List the customers by name, or search them',
     access: 'customers.manage',
     query: customerSearch,
     response: page(customer),

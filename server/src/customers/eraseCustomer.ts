@@ -41,7 +41,11 @@ export const eraseCustomer = (services: Services, actor: Actor, id: string) =>
         .set({refundReason: null})
         .where(theirs)
         .where('refundReason', 'is not', null),
-      trx.updateTable('orders').set(buyer).where(theirs),
+      // The submission is a hash of what the buyer typed.
+      trx
+        .updateTable('orders')
+        .set({...buyer, submission: sql`id::text`})
+        .where(theirs),
     ];
     for (const update of updates) await update.execute();
     await deleteMark(trx, venueId, id);

@@ -2,6 +2,7 @@ import type {CustomerSearch} from '@ropeline/core/contract/customers';
 import * as field from '@ropeline/core/contract/fields';
 import {nightOf} from '@ropeline/core/nights';
 import {parsePhone} from '@ropeline/core/phones';
+import {orderBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Actor} from '../accounts/authorize';
@@ -32,18 +33,33 @@ export const listCustomers = async (
   {search, mark, after}: CustomerSearch,
 ) => {
   const {venue, now} = actor;
-  const isMarked = sql<boolean>`c.id in (
-    select m.customer_id from ${marksInForce(venue.id, nightOf(now, venue))} and m.kind = ${mark})`;
-  const rows = await customersOf(db, actor)
+  const isMarked = sql<boolean>`c.id = any(array(
+    select m.customer_id from ${marksInForce(venue.id, nightOf(now, venue))} and m.kind = ${mark}))`;
+  const listed = customersOf(db, actor)
     .where('c.erasedAt', 'is', null)
-    .where(matchesQuery('c.searchText', search))
     .$if(mark !== undefined, query => query.where(isMarked))
-    .where(afterKey(after, BY_NAME, 'asc'))
-    .orderBy('c.searchText')
+    .limit(PAGE_LIMIT);
+
+  if (!search) {
+    const rows = await listed
+      .where(afterKey(after, BY_NAME, 'asc'))
+      .orderBy('c.searchText')
+      .orderBy('c.id')
+      .execute();
+    return toPage(rows, ({searchText, id}) => [searchText, id]);
+  }
+
+  // Paged by name, a search for Zoe would first read everyone from A to Y.
+  const matches = await listed
+    .where(matchesQuery('c.searchText', search))
+    .where(afterKey(after, {'c.id': field.id}, 'asc'))
     .orderBy('c.id')
-    .limit(PAGE_LIMIT)
     .execute();
-  return toPage(rows, ({searchText, id}) => [searchText, id]);
+  const {items, next} = toPage(matches, ({id}) => [id]);
+  return {
+    items: orderBy(items, ['visits', 'searchText'], ['desc', 'asc']),
+    next,
+  };
 };
 
 export const lookUpCustomer = async (

@@ -13,6 +13,24 @@ import {listTables} from '../tables/tables';
 import {reservationSnapshot} from './snapshot';
 import {ACTIVE_STATUSES, STATUSES_BY_FILTER} from './statuses';
 
+const STORED_FIELDS = [
+  'id',
+  'night',
+  'time',
+  'startsAt',
+  'endsAt',
+  'customerId',
+  'name',
+  'phone',
+  'partySize',
+  'tableId',
+  'serverMemberId',
+  'minSpendCents',
+  'depositCents',
+  'status',
+  'note',
+] as const;
+
 /** The member's own id, when they may see only what is assigned to them. */
 const confinedTo = ({member}: Actor) =>
   can(member.role, 'reservations.all') ? null : member.id;
@@ -20,7 +38,7 @@ const confinedTo = ({member}: Actor) =>
 export const reservationsSeenBy = (db: Db, actor: Actor) => {
   const all = db
     .selectFrom('reservations as r')
-    .selectAll('r')
+    .select(STORED_FIELDS)
     .select([
       'r.seq as version',
       sql<number | null>`case when not r.until_closing
