@@ -141,6 +141,12 @@ test('a host finds a later booking, and keeps both their edit and a colleague’
   await button(page, 'Cancel booking').click();
   await answer(page, 'Cancel booking');
   await expect(group(page, 'Łukasz O’Neil')).toContainText('Cancelled');
+  await page.getByRole('radio', {name: 'Expected'}).click();
+  await expect(group(page, 'Łukasz O’Neil')).toBeHidden();
+  await button(page, 'Filters').click();
+  await choose(page, 'Show', 'Cancelled');
+  await answer(page, 'Done');
+  await expect(group(page, 'Łukasz O’Neil')).toBeVisible();
   await expectAccessible(page);
   expect(await club.rows('reservations')).toMatchObject([
     {partySize: 9, note: 'Birthday', status: 'cancelled'},

@@ -6,6 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {IconBadge} from '../../components/IconBadge';
 import {PersonRow} from '../../components/PersonRow';
@@ -69,7 +70,7 @@ const Row = ({item}: Props) => {
     );
   };
   const open = {
-    ticket: undefined,
+    ticket: () => go.to('Ticket', {id}),
     guest_list: undefined,
     reservation: () => go.to('Reservation', {id}),
   };
@@ -78,7 +79,11 @@ const Row = ({item}: Props) => {
     <PersonRow
       name={joinDetails(kind, place)}
       detail={joinDetails(format.date(night), source !== 'ticket' && party)}
-      leading={<IconBadge icon={icons[source]} />}
+      leading={
+        <View style={styles.badge}>
+          <IconBadge icon={icons[source]} />
+        </View>
+      }
       trailing={chip()}
       onPress={open[source]}
     />
@@ -86,3 +91,5 @@ const Row = ({item}: Props) => {
 };
 
 export const HistoryRow = memo(Row);
+
+const styles = StyleSheet.create({badge: {width: 40, alignItems: 'center'}});

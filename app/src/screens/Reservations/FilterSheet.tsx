@@ -1,42 +1,49 @@
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import {useState} from 'react';
+import {
+  reservationFilter,
+  type ReservationSearch,
+} from '@ropeline/core/contract/reservations';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components/IconButton';
-import {OptionSheet} from '../../components/OptionSheet';
+import {Button} from '../../components/Button';
+import {SelectBox} from '../../components/form/SelectBox';
+import {Sheet} from '../../components/Sheet';
 import {useServerChoices} from './useServerChoices';
 
+export type Filters = Pick<ReservationSearch, 'filter' | 'serverMemberId'>;
+
 type Props = {
-  value: string | undefined;
-  onChange: (memberId: string | undefined) => void;
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+  onClose: () => void;
 };
 
-export const ServerFilter = ({value, onChange}: Props) => {
+export const FilterSheet = ({filters, onChange, onClose}: Props) => {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
-  const servers = useServerChoices(value);
-  if (!servers?.length) return null;
-
-  const title = t('reservations.filters.server');
+  const servers = useServerChoices(filters.serverMemberId) ?? [];
   return (
-    <>
-      <IconButton
-        icon={ListFilter}
-        label={title}
-        variant={value ? 'main' : 'outlined'}
-        onPress={() => setOpen(true)}
+    <Sheet
+      title={t('reservations.filters.title')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}>
+      <SelectBox
+        label={t('reservations.filters.label')}
+        options={reservationFilter.options.map(value => ({
+          value,
+          label: t(`reservations.filters.${value}`),
+        }))}
+        value={filters.filter}
+        onChange={filter => onChange({...filters, filter})}
       />
-      {open && (
-        <OptionSheet
-          title={title}
+      {servers.length > 0 && (
+        <SelectBox
+          label={t('reservations.fields.serverMemberId')}
           options={[
             {value: undefined, label: t('reservations.filters.anyServer')},
             ...servers,
           ]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setOpen(false)}
+          value={filters.serverMemberId}
+          onChange={serverMemberId => onChange({...filters, serverMemberId})}
         />
       )}
-    </>
+    </Sheet>
   );
 };

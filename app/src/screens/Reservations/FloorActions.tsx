@@ -61,11 +61,7 @@ export const FloorActions = ({reservation, onMoved}: Props) => {
         {awaited > 0 && (
           <Button
             icon={Armchair}
-            label={t(
-              party?.arrived
-                ? 'reservations.seat.more'
-                : 'reservations.seat.action',
-            )}
+            label={t('reservations.seat.action')}
             onPress={() => setOpen('seat')}
             style={styles.action}
           />
@@ -113,4 +109,4 @@ export const FloorActions = ({reservation, onMoved}: Props) => {
   );
 };
 
-const styles = StyleSheet.create({action: {flexGrow: 1, minWidth: 140}});
+const styles = StyleSheet.create({action: {flexGrow: 1, minWidth: 120}});

@@ -1,13 +1,13 @@
-import {
-  reservationFilter,
-  type ReservationFilter,
-} from '@ropeline/core/contract/reservations';
+import type {ReservationFilter} from '@ropeline/core/contract/reservations';
+import {uniq} from 'es-toolkit';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useReservationsInfiniteQuery} from '../../api/reservations';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
 import {Inline} from '../../components/Inline';
 import {NoMatches} from '../../components/NoMatches';
 import {PagedList} from '../../components/PagedList';
@@ -16,8 +16,8 @@ import {Segments} from '../../components/Segments';
 import {useCan} from '../../store/hooks';
 import {useDebounced} from '../../utils/useDebounced';
 import {useLayout} from '../../utils/useLayout';
+import {FilterSheet, type Filters} from './FilterSheet';
 import {ReservationRow} from './ReservationRow';
-import {ServerFilter} from './ServerFilter';
 import {Snapshot} from './Snapshot';
 
 type Props = {
@@ -28,84 +28,114 @@ type Props = {
   add?: ButtonProps;
 };
 
+const UNFILTERED: Filters = {filter: 'all'};
+
+/** Four fit a phone, so the last gives way to one that was picked in the sheet. */
+const segmentsWith = (picked: ReservationFilter) =>
+  uniq<ReservationFilter>([
+    'all',
+    'expected',
+    'seated',
+    picked,
+    'no_table',
+  ]).slice(0, 4);
+
 export const ReservationList = ({night, selectedId, onOpen, add}: Props) => {
   const {t} = useTranslation();
   const {split} = useLayout();
   const seesAll = useCan('reservations.all');
   const [typed, setTyped] = useState('');
-  const [filter, setFilter] = useState<ReservationFilter>('all');
-  const [serverMemberId, setServerMemberId] = useState<string>();
+  const [filters, setFilters] = useState(UNFILTERED);
+  const [filtering, setFiltering] = useState(false);
   const search = useDebounced(typed.trim());
   const query = useReservationsInfiniteQuery({
-    query: {night, search, filter, serverMemberId},
+    query: {night, search, ...filters},
   });
+  const isFiltered =
+    filters.filter !== 'all' || filters.serverMemberId !== undefined;
+  const isEmptyNight =
+    !isFiltered && !search && query.currentData?.pages[0]?.items.length === 0;
 
-  const showAll = () => {
-    setFilter('all');
-    setServerMemberId(undefined);
-  };
-  const nothingListed =
-    filter !== 'all' || serverMemberId ? (
-      <EmptyState
-        picture="search"
-        title={t('reservations.empty.filteredTitle')}
-        message={t('reservations.empty.filteredMessage')}
-        action={{
-          variant: 'outlined',
-          label: t('reservations.filters.clear'),
-          onPress: showAll,
-        }}
-      />
-    ) : (
-      <EmptyState
-        picture="table"
-        title={t('reservations.empty.title')}
-        message={t(
-          seesAll
-            ? 'reservations.empty.message'
-            : 'reservations.empty.ownMessage',
-        )}
-        action={add}
-      />
-    );
-
-  return (
-    <PagedList
-      query={query}
-      header={
-        <>
-          <Inline gap={8}>
-            <View style={styles.search}>
-              <SearchField
-                label={t('reservations.search')}
-                value={typed}
-                onChange={setTyped}
-              />
-            </View>
-            <ServerFilter value={serverMemberId} onChange={setServerMemberId} />
-          </Inline>
-          {!split && typed === '' && <Snapshot night={night} />}
-          <Segments
-            label={t('reservations.filters.label')}
-            options={reservationFilter.options.map(value => ({
-              value,
-              label: t(`reservations.filters.${value}`),
-            }))}
-            value={filter}
-            onChange={setFilter}
+  const header = (
+    <>
+      <Inline gap={8}>
+        <View style={styles.search}>
+          <SearchField
+            label={t('reservations.search')}
+            value={typed}
+            onChange={setTyped}
           />
-        </>
-      }
-      renderItem={reservation => (
-        <ReservationRow
-          reservation={reservation}
-          night={night}
-          selected={reservation.id === selectedId}
-          onOpen={onOpen}
+        </View>
+        {!isEmptyNight && (
+          <IconButton
+            icon={ListFilter}
+            label={t('reservations.filters.title')}
+            variant={isFiltered ? 'main' : 'outlined'}
+            onPress={() => setFiltering(true)}
+          />
+        )}
+      </Inline>
+      {!isEmptyNight && !split && typed === '' && <Snapshot night={night} />}
+      {!isEmptyNight && (
+        <Segments
+          label={t('reservations.filters.label')}
+          options={segmentsWith(filters.filter).map(value => ({
+            value,
+            label: t(`reservations.filters.${value}`),
+          }))}
+          value={filters.filter}
+          onChange={filter => setFilters({...filters, filter})}
         />
       )}
-      empty={search ? <NoMatches /> : nothingListed}
+    </>
+  );
+  const nothingListed = isFiltered ? (
+    <EmptyState
+      picture="search"
+      title={t('reservations.empty.filteredTitle')}
+      message={t('reservations.empty.filteredMessage')}
+      action={{
+        variant: 'outlined',
+        label: t('reservations.filters.clear'),
+        onPress: () => setFilters(UNFILTERED),
+      }}
     />
+  ) : (
+    <EmptyState
+      picture="table"
+      title={t('reservations.empty.title')}
+      message={t(
+        seesAll
+          ? 'reservations.empty.message'
+          : 'reservations.empty.ownMessage',
+      )}
+      action={add}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={header}
+        renderItem={reservation => (
+          <ReservationRow
+            reservation={reservation}
+            night={night}
+            selected={reservation.id === selectedId}
+            onOpen={onOpen}
+          />
+        )}
+        empty={search ? <NoMatches /> : nothingListed}
+      />
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </>
   );
 };
 

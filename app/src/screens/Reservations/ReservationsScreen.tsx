@@ -4,7 +4,7 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import X from 'lucide-react-native/icons/x';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
@@ -48,6 +48,15 @@ export const ReservationsScreen = () => {
       }
     : undefined;
 
+  const nightPicker = (
+    <NightPicker
+      night={night}
+      onChange={picked => {
+        deselect();
+        setNight(picked);
+      }}
+    />
+  );
   const overview = seesAll ? (
     <Board night={night} onOpen={open} />
   ) : (
@@ -78,6 +87,7 @@ export const ReservationsScreen = () => {
       subtitle={seesAll ? venue.name : t('reservations.assignedToYou')}
       actions={
         <>
+          {split && <View style={styles.nightPicker}>{nightPicker}</View>}
           {seesAll && !split && (
             <Button
               size="small"
@@ -96,13 +106,13 @@ export const ReservationsScreen = () => {
         </>
       }
       toolbar={
-        <NightPicker
-          night={night}
-          onChange={picked => {
-            deselect();
-            setNight(picked);
-          }}
-        />
+        split ? (
+          <View style={styles.snapshot}>
+            <Snapshot night={night} />
+          </View>
+        ) : (
+          nightPicker
+        )
       }>
       {onlyBoard ? (
         overview
@@ -116,12 +126,7 @@ export const ReservationsScreen = () => {
               add={add}
             />
           }
-          detail={
-            <>
-              <Snapshot night={night} />
-              {selected || overview}
-            </>
-          }
+          detail={selected || overview}
         />
       )}
     </Screen>
@@ -129,5 +134,7 @@ export const ReservationsScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  nightPicker: {width: 340},
+  snapshot: {paddingBottom: 12},
   viewSwitch: {borderRadius: radius.round, paddingHorizontal: 12},
 });

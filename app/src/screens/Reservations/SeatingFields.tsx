@@ -98,12 +98,17 @@ export const SeatingFields = ({form, reservation}: Props) => {
         optional
         label={t('reservations.fields.tableId')}
         hint={
-          tables?.length === 0
-            ? t('reservations.editor.noTables')
-            : table?.detail
+          tables?.length === 0 ? t('reservations.editor.noTables') : undefined
         }
         options={tables ?? []}
       />
+      {table?.heldFor && !form.busy && (
+        <Notice
+          tone="amber"
+          title={t('reservations.editor.takenTitle', {label: table.label})}
+          message={table.heldFor}
+        />
+      )}
       {table && (
         <CapacityWarning
           label={table.label}

@@ -15,17 +15,19 @@ export const useTableChoices = (night: string, hold?: Hold, ownId?: string) => {
     const holder = reservations.find(
       other => other.id !== ownId && hold && holdsOverlap(hold, other),
     );
+    const heldFor =
+      holder &&
+      t('reservations.editor.heldFor', {
+        hours: holdText(holder),
+        name: holder.name,
+      });
     return {
       value: id,
       label,
       capacity,
+      heldFor,
       detail: joinDetails(
-        holder
-          ? t('reservations.editor.heldFor', {
-              hours: holdText(holder),
-              name: holder.name,
-            })
-          : hold && t('reservations.board.free'),
+        heldFor ?? (hold && t('reservations.board.free')),
         t('tables.seats', {count: capacity}),
         section,
       ),
