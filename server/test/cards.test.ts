@@ -8,7 +8,12 @@ import {
 } from '../../test/support/checkout';
 import {createTestDatabase} from '../../test/support/database';
 import {cashCover, send, walkUp} from '../../test/support/operations';
-import {addCover, addEvent, addPromotion} from '../../test/support/rows';
+import {
+  addCover,
+  addEvent,
+  addPromotion,
+  addTicket,
+} from '../../test/support/rows';
 import {startTestServer} from '../../test/support/testServer';
 import {friday} from '../../test/support/times';
 import {openVenue, PASSWORD} from '../../test/support/venue';
@@ -188,6 +193,16 @@ describe('a card at the door', () => {
       );
     }
     await club.owner.post(`/sales/${id}/cancel`);
+  });
+
+  test('is never a pre-sale', async () => {
+    const {saleId} = await addTicket(
+      club,
+      await addEvent(club, {priceCents: 0}),
+    );
+    expect((await club.owner.call('GET', `/sales/${saleId}/card`)).status).toBe(
+      404,
+    );
   });
 
   test('that nobody presents is cancelled by itself', async () => {

@@ -16,7 +16,7 @@ import {readOrder} from './readOrder';
 
 type Visit = {Params: {id: string}; Querystring: {promoter?: unknown}};
 
-const page = {schema: {hide: true}};
+const page = {schema: {hide: true}, bodyLimit: 16_384};
 const REFRESH_SECONDS = {waiting: 3, held: 30};
 
 // Leads a buyer who comes back to the event to their own hold, which would
@@ -44,7 +44,7 @@ export const serveBuyerPages = (app: FastifyInstance, services: Services) => {
     const {params, query, body, ip: networkAddress} = request;
     const readIt = () => readOffer(services, params.id, query.promoter);
     const offer = await readIt();
-    const typed = typedForm.parse({...(body as object)});
+    const typed = typedForm.parse(body);
     const {wish, errors} = readOrderForm(offer, typed);
     if (!wish)
       return sendPage(

@@ -126,7 +126,7 @@ export const returnCharge = async (
   {charge, status, amountCents, currency}: Verdict,
   now: Date,
 ) => {
-  if (status !== 'paid') return;
+  if (status !== 'paid' || amountCents === 0) return;
   await trx
     .insertInto('refunds')
     .values({

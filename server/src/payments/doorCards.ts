@@ -40,6 +40,7 @@ const findCard = async (db: Db, actor: Actor, id: string) => {
   const [sale] = sales;
   if (
     sale?.method !== 'card' ||
+    sale.kind === 'presale_ticket' ||
     (sale.memberId !== member.id && !can(member.role, 'sales.all'))
   )
     throw notFound();

@@ -14,7 +14,7 @@ const account = z.object({
 const refund = z.object({
   id: z.string(),
   status: z.enum(['pending', 'paid', 'failed']),
-  amountCents: amount.min(1),
+  amountCents: amount,
   currency: z.string().length(3).toUpperCase(),
 });
 const charge = refund.extend({payUrl: z.url({protocol: /^https?$/}).nullish()});
