@@ -65,3 +65,14 @@ export const expectPending = (page, count) =>
 
 export const expectOnline = page =>
   expect(text(page, /^Offline/)).toHaveCount(0);
+
+/** Also how a door learns at once that the server's clock was moved. */
+export const syncNow = async page => {
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await button(page, /^(Sync status|Offline)/).click();
+  const answered = page.waitForResponse('**/sync');
+  await answer(page, 'Sync now');
+  await answered;
+  await expect(button(page, 'Sync now')).toBeEnabled();
+  await answer(page, 'Close');
+};

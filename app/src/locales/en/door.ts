@@ -86,7 +86,6 @@ export const door = {
     parties: 'Parties',
     people: 'People',
     arrived: 'Arrived',
-    add: 'Add a party',
     empty: 'Nobody is on tonight’s list',
   },
   reservations: {
@@ -112,9 +111,6 @@ export const door = {
     undoLast: 'Undo last check-in',
     nobodyAwaited: 'Nobody else is expected',
     tooLateHint: 'A check-in can be undone for 10 minutes.',
-    allTime: 'All-time',
-    comp: 'Comp',
-    freeUntil: 'Free until {{time}}',
     freeEnded: 'Was free until {{time}}',
     unpaid: '{{count}} unpaid',
     closed: {
@@ -175,7 +171,6 @@ export const door = {
     noPromotionsHint: 'None is running tonight.',
     total: 'Total',
     discount: '{{amount}} off',
-    cash: 'Cash',
     free: 'Record as free',
     paid: {cash: '{{amount}} paid in cash', card: '{{amount}} paid by card'},
     print: 'Print',

@@ -1,15 +1,16 @@
 import type {DoorSale} from '@ropeline/core/contract/doorRows';
 import type {SaleItem} from '@ropeline/core/contract/operations';
 import {quoteRefusal, quoteSale} from '@ropeline/core/door/quotes';
-import Banknote from 'lucide-react-native/icons/banknote';
+import {noop} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as uuid} from 'uuid';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {useNow} from '../../../store/clock';
+import {CardPayment} from '../../Payments/CardPayment';
 import {useHub} from '../hub/useHub';
+import {PayButtons} from './PayButtons';
 import {PromotionPicker} from './PromotionPicker';
 import {Total} from './Total';
 import {useTill} from './useTill';
@@ -39,19 +40,27 @@ export const ChargeSheet = ({
 }: Props) => {
   const {t} = useTranslation();
   const {book} = useHub();
-  const [localId] = useState(() => uuid());
   const [promotionId, setPromotionId] = useState(given.promotionId ?? null);
-  const till = useTill(sale => {
+  const goods = {item, promotionId};
+  const quote = quoteSale(book, goods, useNow());
+  const {amountCents = 0, discountCents = 0, heads = 0} = quote?.figures ?? {};
+  const till = useTill(goods, amountCents, sale => {
     onPaid?.(sale);
     onClose();
   });
 
-  const quote = quoteSale(book, {item, promotionId}, useNow());
-  const {amountCents = 0, discountCents = 0, heads = 0} = quote?.figures ?? {};
   const refusal = quoteRefusal(quote, amountCents);
-  const problem =
-    refusal && !till.busy ? t(`queue.refusals.${refusal}`) : till.failure;
+  const problem = refusal ? t(`queue.refusals.${refusal}`) : till.failure;
   const sheet = {title, subtitle, onClose};
+
+  if (till.card) {
+    // Only the card's own buttons end it, so that a stray tap cancels nothing.
+    return (
+      <Sheet {...sheet} onClose={noop}>
+        <CardPayment {...till.card} />
+      </Sheet>
+    );
+  }
 
   if (quote && !quote.isPriced) {
     return (
@@ -75,21 +84,14 @@ export const ChargeSheet = ({
       {...sheet}
       footer={
         <>
-          {problem && <Notice tone="red" message={problem} />}
+          {problem && !till.busy && <Notice tone="red" message={problem} />}
           <Total amountCents={amountCents} discountCents={discountCents} />
-          <Button
-            size="large"
-            icon={Banknote}
-            label={t(
-              heads > 0 && amountCents === 0
-                ? 'door.charge.free'
-                : 'door.charge.cash',
-            )}
+          <PayButtons
+            isFree={heads > 0 && amountCents === 0}
             busy={till.busy}
             disabled={heads === 0 || refusal !== undefined}
-            onPress={() =>
-              till.takeCash({localId, item, promotionId, amountCents})
-            }
+            onCash={till.takeCash}
+            onCard={till.takeCard}
           />
         </>
       }>

@@ -1,18 +1,37 @@
 import type {DoorSale} from '@ropeline/core/contract/doorRows';
+import type {SaleItem} from '@ropeline/core/contract/operations';
+import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {useAction} from '../../../components/useAction';
 import {useDevice} from '../../../device/useDevice';
-import type {CashRequest} from '../../../sync/doorActions';
 import {useHub} from '../hub/useHub';
 import {whyNotSaved} from '../hub/useSaving';
 
-/** Takes cash, and ends a sale the same way however it was paid. */
-export const useTill = (onPaid: (sale: DoorSale) => void) => {
+type Goods = {item: SaleItem; promotionId: string | null};
+type Bill = Goods & {amountCents: number};
+/** `replaces` names an earlier card whose result never came. */
+type Attempt = {localId: string; replaces: string | null};
+
+const newAttempt = (replaces: string | null = null) => ({
+  localId: uuid(),
+  replaces,
+});
+
+/** Takes the money for what is on screen, in cash or by card. */
+export const useTill = (
+  goods: Goods,
+  amountCents: number,
+  onPaid: (sale: DoorSale) => void,
+) => {
   const {t} = useTranslation();
   const {door, setLastSale} = useHub();
   const {feedback} = useDevice();
-  const [failure, setFailure] = useState<string | null>(null);
+  const [attempt, setAttempt] = useState<Attempt>(newAttempt);
+  const [onCard, setOnCard] = useState<Bill | null>(null);
+  const [failure, setFailure] = useState<{goods: Goods; message: string}>();
+  const bill = {...goods, amountCents};
 
   const finish = (sale: DoorSale) => {
     feedback.signal('admitted');
@@ -22,11 +41,10 @@ export const useTill = (onPaid: (sale: DoorSale) => void) => {
 
   const fail = (message: string) => {
     feedback.signal('refused');
-    setFailure(message);
+    setFailure({goods, message});
   };
 
-  const cash = useAction(async (request: CashRequest) => {
-    setFailure(null);
+  const cash = useAction(async (request: Bill & Attempt) => {
     try {
       const {sale, reason} = await door.takeCash(request);
       if (sale) finish(sale);
@@ -36,5 +54,30 @@ export const useTill = (onPaid: (sale: DoorSale) => void) => {
     }
   });
 
-  return {takeCash: cash.run, busy: cash.busy, failure, finish};
+  // A card spends its localId, whatever became of it.
+  const leaveCard = (replaces?: string | null) => {
+    const next = newAttempt(replaces ?? attempt.replaces);
+    setAttempt(next);
+    setOnCard(null);
+    return next;
+  };
+
+  return {
+    busy: cash.busy,
+    failure: isEqual(failure?.goods, goods) ? failure?.message : undefined,
+    takeCash: () => cash.run({...bill, ...attempt}),
+    takeCard: () => setOnCard(bill),
+    /** The props of `CardPayment`, while a card is being taken. */
+    card: onCard && {
+      sale: {...onCard, localId: attempt.localId},
+      onPaid: finish,
+      onCash: ({replaces}: Pick<Attempt, 'replaces'>) =>
+        cash.run({...onCard, ...leaveCard(replaces)}),
+      onPriceChanged: () => {
+        leaveCard();
+        door.syncNow();
+      },
+      onClose: () => leaveCard(),
+    },
+  };
 };

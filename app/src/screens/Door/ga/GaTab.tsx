@@ -2,7 +2,7 @@ import {gender, type Gender} from '@ropeline/core/contract/enums';
 import {headcount} from '@ropeline/core/door/headcount';
 import {headsToCharge, withoutHeads, withTap} from '@ropeline/core/door/taps';
 import Ticket from 'lucide-react-native/icons/ticket';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {z} from 'zod';
@@ -37,6 +37,7 @@ export const GaTab = () => {
     what: 'cover' | 'walkUp';
     since: number;
   } | null>(null);
+  const scroll = useRef<ScrollView>(null);
   if (!isRead) return null;
 
   // No tap lapses under an open Charge.
@@ -49,6 +50,9 @@ export const GaTab = () => {
         : withoutHeads(before, {[who]: 1}),
     );
   };
+
+  // On a short screen the top gives way, never the plus buttons.
+  const keepLow = () => scroll.current?.scrollToEnd({animated: false});
 
   const sheet = {
     promotionId,
@@ -86,7 +90,11 @@ export const GaTab = () => {
           <Passages />
         </>
       }>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroll}
+        onLayout={keepLow}
+        onContentSizeChange={keepLow}
+        contentContainerStyle={styles.content}>
         <Figures
           figures={[
             [t('door.ga.counted'), counts.ga],

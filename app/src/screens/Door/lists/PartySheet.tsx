@@ -11,11 +11,11 @@ import {MarkNotice} from '../../../components/MarkNotice';
 import {Notice} from '../../../components/Notice';
 import {RowGroup} from '../../../components/RowGroup';
 import {Sheet} from '../../../components/Sheet';
+import {useGo} from '../../../navigation/useGo';
 import {useCan} from '../../../store/hooks';
 import {useFormat} from '../../../store/useFormat';
 import type {ShownParty} from './describeParty';
 import {PartyBadges} from './PartyBadges';
-import {useEditors} from './useEditors';
 import type {PartyActions} from './usePartyActions';
 
 type Props = {shown: ShownParty; actions: PartyActions};
@@ -25,7 +25,12 @@ export const PartySheet = ({shown, actions}: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
   const {party, mark, note, badges, lastArrivalAt} = shown;
-  const edit = useEditors()[party.source];
+  const go = useGo();
+  const canEdit = {
+    ticket: false,
+    guest_list: useCan('guests.edit'),
+    reservation: useCan('reservations.edit'),
+  }[party.source];
   const canCharge = useCan('door.charge') && shown.isUnpaid;
   const {id, phone} = party.row;
 
@@ -36,17 +41,20 @@ export const PartySheet = ({shown, actions}: Props) => {
     ['phone', phone !== null && format.phone(phone)],
   ];
 
+  const edit = () => {
+    if (party.source === 'guest_list') return actions.show('edit', party);
+    actions.close();
+    go.to('ReservationEditor', {id});
+  };
+
   const footer = (
     <Inline wrap gap={8}>
-      {edit && (
+      {canEdit && (
         <Button
           variant="outlined"
           icon={Pencil}
           label={t('common.edit')}
-          onPress={() => {
-            actions.close();
-            edit(id);
-          }}
+          onPress={edit}
           style={styles.shared}
         />
       )}

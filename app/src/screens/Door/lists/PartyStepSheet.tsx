@@ -1,7 +1,8 @@
 import type {Book} from '@ropeline/core/door/Book';
 import type {Party} from '@ropeline/core/door/parties';
-import {useNow} from '../../../store/clock';
+import {useNow, useTonight} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
+import {EntrySheet} from '../../Guests/EntrySheet';
 import {PartyCoverSheet} from '../charge/PartyCoverSheet';
 import {useHub} from '../hub/useHub';
 import {ArrivalSheet} from './ArrivalSheet';
@@ -22,6 +23,7 @@ const current = (book: Book, {source, row}: Party): Party => {
 
 export const PartyStepSheet = ({step, actions}: Props) => {
   const {book} = useHub();
+  const night = useTonight();
   const party = current(book, step.party);
   const shown = describeParty(book, party, useNow(), useFormat());
 
@@ -35,6 +37,10 @@ export const PartyStepSheet = ({step, actions}: Props) => {
           onCount={count => actions.letIn(party, count)}
           onClose={actions.close}
         />
+      );
+    case 'edit':
+      return (
+        <EntrySheet night={night} id={party.row.id} onClose={actions.close} />
       );
     case 'charge':
       return (

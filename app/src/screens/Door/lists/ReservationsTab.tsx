@@ -4,12 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
+import {useGo} from '../../../navigation/useGo';
 import {useTonight} from '../../../store/clock';
+import {useCan} from '../../../store/hooks';
 import {useFormat} from '../../../store/useFormat';
 import {Figures} from '../hub/Figures';
 import {useHub} from '../hub/useHub';
 import {PartyList} from './PartyList';
-import {useEditors} from './useEditors';
 import {useReading} from './useReading';
 
 export const ReservationsTab = () => {
@@ -17,12 +18,14 @@ export const ReservationsTab = () => {
   const format = useFormat();
   const {book} = useHub();
   const night = useTonight();
-  const edit = useEditors().reservation;
-  const add = edit && {
-    icon: Plus,
-    label: t('door.reservations.add'),
-    onPress: edit,
-  };
+  const go = useGo();
+  const add = useCan('reservations.edit')
+    ? {
+        icon: Plus,
+        label: t('door.reservations.add'),
+        onPress: () => go.to('ReservationEditor'),
+      }
+    : undefined;
   const {parties, totals} = useReading(
     book,
     [night, book.reservations.version],

@@ -28,9 +28,9 @@ const closed = (status: keyof typeof door.party.closed): Badge => ({
 
 const compBadge = (book: Book, entry: DoorEntry, now: number): Badge => {
   const time = entry.compUntil;
-  if (!time) return {label: t('door.party.comp'), tone: 'green'};
+  if (!time) return {label: t('guests.comp'), tone: 'green'};
   return isFreeAt(entry, now, book.venue)
-    ? {label: t('door.party.freeUntil', {time}), tone: 'green'}
+    ? {label: t('guests.freeUntil', {time}), tone: 'green'}
     : {label: t('door.party.freeEnded', {time}), tone: 'neutral'};
 };
 
@@ -59,10 +59,10 @@ const particularsOf = (
   if (source === 'guest_list') {
     const promoter = book.members.get(row.promoterMemberId)?.displayName;
     return {
-      summary: promoter ?? '',
+      summary: promoter ? t('guests.via', {name: promoter}) : '',
       note: row.note,
       badges: [
-        row.night === null && {label: t('door.party.allTime'), tone: 'blue'},
+        row.night === null && {label: t('guests.allTime'), tone: 'blue'},
         row.comp && compBadge(book, row, now),
       ],
       facts: [['promoter', promoter]],

@@ -13,7 +13,10 @@ import {useDoorEvents} from '../scan/useDoorEvents';
 import type {ShownParty} from './describeParty';
 
 export type RowAction = 'open' | 'arrive' | 'undo';
-export type PartyStep = {name: 'details' | 'arrival' | 'charge'; party: Party};
+export type PartyStep = {
+  name: 'details' | 'arrival' | 'charge' | 'edit';
+  party: Party;
+};
 
 /** Leads a party from a swipe, through how many came, to its cover. */
 export const usePartyActions = () => {
