@@ -130,7 +130,7 @@ test('the dashboard and the reports agree on a night with every way in', async (
   await send(door, withdraw(question));
   await send(club.owner, undo(slip, at('23:45')));
 
-  const peak = {attendance: 11, peakInside: 11, peakAt: friday('00:15')};
+  const peak = {attendance: 11, peakInside: 11};
   expect(await club.owner.get('/dashboard')).toMatchObject({
     ...peak,
     inside: 10,
@@ -149,7 +149,9 @@ test('the dashboard and the reports agree on a night with every way in', async (
     ],
   });
   expect(await reportOf(club)).toMatchObject({
-    nights: [{night: FRIDAY, revenueCents: 16000, ...peak}],
+    nights: [
+      {night: FRIDAY, revenueCents: 16000, ...peak, peakAt: friday('00:15')},
+    ],
     attendanceBySource: {ticket: 3, guest_list: 3, reservation: 4, ga: 1},
     gender: {men: 1, women: 3, notRecorded: 7},
     events: [{sold: 4, scanned: 3, noShows: null, revenueCents: 12000}],

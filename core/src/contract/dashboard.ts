@@ -29,7 +29,6 @@ const dashboard = z.object({
   attendance: count,
   inside: count,
   peakInside: count,
-  peakAt: z.string().nullable(),
   tickets: z.object({
     sold: count,
     imported: count.describe('Sold elsewhere.'),

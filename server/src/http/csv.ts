@@ -41,7 +41,7 @@ export async function* csvText<Row>(
 ) {
   const options = {
     record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
+    quote_record_delimiter: true,
   } as const;
   const readers = Object.values(columns);
   // Without the byte order mark, Excel garbles accents.

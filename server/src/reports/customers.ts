@@ -6,32 +6,44 @@ import {within, type Scope} from './scope';
 
 const TOP_GUESTS = 25;
 
-const topBy = (first: string, second: string) => sql`array_to_json(array(
-  select json_build_object('id', id, 'name', name, 'visits', visits, 'spendCents', spend)
-  from guests where ${sql.ref(first)} > 0 and erased_at is null
-  order by ${sql.ref(first)} desc, ${sql.ref(second)} desc, id limit ${TOP_GUESTS}
-))`;
-
 /** Visits and spend are those of the range. A visit is a night with a check-in. */
-export const customerResults = async (db: Db, scope: Scope) => {
-  const {rows} = await sql<Report['customers']>`
+export const customerResults = (db: Db, scope: Scope) => {
+  const customers = sql`customers where venue_id = ${scope.venue.id}`;
+  const topBy = (first: string, second: string) => sql`array_to_json(array(
+    select json_build_object(
+      'id', customer_id, 'name', (select name from ${customers} and id = customer_id),
+      'visits', visits, 'spendCents', spend)
+    from guests
+    where ${sql.ref(first)} > 0 and customer_id not in (table erased)
+    order by ${sql.ref(first)} desc, ${sql.ref(second)} desc, customer_id
+    limit ${TOP_GUESTS}
+  ))`;
+
+  const query = sql<Report['customers']>`
     with visited as (
-      select customer_id, count(distinct night) as visits from check_ins
-      where ${within(scope)} and customer_id is not null and count > 0 group by 1
+      select customer_id, count(*) as visits from (
+        select customer_id, night from check_ins
+        where ${within(scope)} and customer_id is not null and count > 0 group by 1, 2
+      ) visit group by 1
     ), spent as (
       select customer_id, sum(amount_cents)::bigint as spend from sales
       where ${within(scope)} and customer_id is not null and status = 'paid' group by 1
     ), guests as (
-      select c.id, c.name, c.erased_at, c.first_visit >= ${scope.from} as is_new,
-        coalesce(visited.visits, 0) as visits, coalesce(spend, 0) as spend
+      select customer_id, coalesce(visits, 0) as visits, coalesce(spend, 0) as spend
       from visited full join spent using (customer_id)
-      join customers c on c.venue_id = ${scope.venue.id} and c.id = customer_id
+    ), erased as (
+      select id from ${customers} and erased_at is not null
     )
     select
-      count(*) filter (where is_new) as new,
-      count(*) filter (where not is_new) as returning,
+      count(*) as new,
+      (select count(*) from guests where visits > 0) - count(*) as returning,
       ${topBy('visits', 'spend')} as top_by_visits,
       ${topBy('spend', 'visits')} as top_by_spend
-    from guests where visits > 0`.execute(db);
-  return found(rows[0]);
+    from ${customers} and first_visit between ${scope.from} and ${scope.to}`;
+
+  return db.transaction().execute(async trx => {
+    // With the default, a year's guests are grouped on disk.
+    await sql`set local work_mem = '64MB'`.execute(trx);
+    return found((await query.execute(trx)).rows[0]);
+  });
 };

@@ -1,7 +1,7 @@
 import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
 
 // Small enough that a scan never waits more than a few milliseconds for one.
-const ROWS_A_PAGE = 400;
+const ROWS_A_PAGE = 150;
 
 /**
  * Reads every row in the order of a unique key. No connection is held between
