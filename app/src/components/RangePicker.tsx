@@ -4,10 +4,10 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {themedStyles, usePalette} from '../constants/palette';
 import {radius} from '../constants/theme';
 import {useTonight} from '../store/clock';
-import {useFormat} from '../store/useFormat';
 import {Button} from './Button';
 import {Columns} from './Columns';
 import {DateTimeBox} from './form/DateTimeBox';
@@ -15,6 +15,7 @@ import {Inline} from './Inline';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useRangeText} from './useRangeText';
 
 type Props = {range: NightRange; onChange: (range: NightRange) => void};
 
@@ -31,16 +32,9 @@ export const RangePicker = ({range, onChange}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {accentText, secondary} = usePalette();
-  const format = useFormat();
   const {chosen} = usePresets(range);
   const [open, setOpen] = useState(false);
-  const dates =
-    range.from === range.to
-      ? format.date(range.from)
-      : t('reports.range.span', {
-          from: format.date(range.from),
-          to: format.date(range.to),
-        });
+  const dates = useRangeText(range);
 
   return (
     <>
@@ -53,7 +47,7 @@ export const RangePicker = ({range, onChange}: Props) => {
         onPress={() => setOpen(true)}
         style={styles.picker}>
         <CalendarRange size={18} color={accentText} />
-        <Inline wrap gap={0} style={styles.words}>
+        <View style={styles.words}>
           <Text variant="strong">
             {chosen ? t(`reports.range.presets.${chosen}`) : dates}
           </Text>
@@ -62,7 +56,7 @@ export const RangePicker = ({range, onChange}: Props) => {
               {dates}
             </Text>
           )}
-        </Inline>
+        </View>
         <ChevronDown size={20} color={secondary} />
       </Touchable>
       {open && (
@@ -160,8 +154,8 @@ const useStyles = themedStyles(palette => {
     backgroundColor: palette.card,
   } as const;
   return {
-    picker: {...pill, gap: 8, minHeight: 50},
-    words: {flex: 1, columnGap: 8},
+    picker: {...pill, gap: 12, minHeight: 50},
+    words: {flex: 1},
     preset: {...pill, minHeight: palette.target},
     chosen: {borderColor: palette.accent, backgroundColor: palette.accent},
   };

@@ -1,0 +1,64 @@
+import {oneNight} from '@ropeline/core/ranges';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Columns} from '../../components/Columns';
+import {IconButton} from '../../components/IconButton';
+import {NightPicker} from '../../components/NightPicker';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {Stack} from '../../components/Stack';
+import {useGo} from '../../navigation/useGo';
+import {useNightParam} from '../../navigation/useNightParam';
+import {useVenue} from '../../store/hooks';
+import {useLayout} from '../../utils/useLayout';
+import {ArrivalsCard} from './ArrivalsCard';
+import {EntranceTiles} from './EntranceTiles';
+import {NightHero} from './NightHero';
+import {RevenueCard} from './RevenueCard';
+import {SetupGuide} from './SetupGuide';
+import {useDashboard} from './useDashboard';
+
+export const DashboardScreen = () => {
+  const {t} = useTranslation();
+  const go = useGo();
+  const venue = useVenue();
+  const {split} = useLayout();
+  const [night, setNight] = useNightParam();
+  const query = useDashboard(night);
+  const picker = <NightPicker night={night} onChange={setNight} />;
+
+  return (
+    <Screen
+      band
+      title={t('dashboard.title')}
+      subtitle={venue.name}
+      toolbar={!split && picker}
+      actions={
+        <>
+          {split && <View style={styles.picker}>{picker}</View>}
+          <IconButton
+            icon={ChartPie}
+            label={t('dashboard.openReport')}
+            onPress={() => go.to('Reports', oneNight(night))}
+          />
+        </>
+      }>
+      <QueryView query={query}>
+        {figures => (
+          <Stack>
+            <NightHero figures={figures} />
+            <SetupGuide key={venue.id} done={figures.setup} />
+            <EntranceTiles figures={figures} />
+            <Columns max={2}>
+              <RevenueCard figures={figures} />
+              <ArrivalsCard figures={figures} />
+            </Columns>
+          </Stack>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({picker: {width: 340}});
