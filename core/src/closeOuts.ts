@@ -40,6 +40,11 @@ export const differenceInHindsight = ({
   differenceCents -
   lateTotal(late.filter(({kind, at}) => kind !== 'refund' && at <= signedAt));
 
+/** With what synced after the sign-off, as reports count it. */
+export const allCashTaken = ({salesCents, signOff}: Drawer) =>
+  salesCents +
+  lateTotal(signOff?.late.filter(({kind}) => kind !== 'refund') ?? []);
+
 export const isInUse = (drawer: Drawer) =>
   drawer.signOff !== null ||
   drawer.floatCents +

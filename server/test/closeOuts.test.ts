@@ -79,6 +79,9 @@ test('a drawer that expects 1,680 and holds 1,650 is 30 short', async () => {
     signOff: null,
   });
   await sign(165_000);
+  // An update, such as erasing a customer, makes no Sale late.
+  for (const {id} of await club.rows('sales'))
+    await club.update('sales', id, {customerId: null});
   expect(await read()).toMatchObject({
     ...open,
     signOff: {differenceCents: -3000, signedByName: 'Test Owner', late: []},

@@ -88,6 +88,7 @@ test('a manager closes the night, and a phone syncs late', async ({
 
   await test.step("the night's flags are handled", async () => {
     await button(page, 'Back').click();
+    await expect(text(page, '$6,470.00')).toBeVisible();
     await text(page, 'This night has open flags').click();
     await expect(group(page, 'Duplicate scan')).toContainText(
       'Dana let in Zoë Díaz on a ticket that Dana had already scanned at 23:00.',

@@ -7,8 +7,8 @@ export type VenueNight = {venueId: string; night: string};
 const cashSales = (db: Db, {venueId, night}: VenueNight) =>
   db
     .selectFrom('sales')
-    .where('venueId', '=', venueId)
-    .where('night', '=', night)
+    .where('sales.venueId', '=', venueId)
+    .where('sales.night', '=', night)
     .where('method', '=', 'cash');
 
 /** A refunded Sale still brought its cash in. Paying it back is counted apart. */
@@ -18,52 +18,56 @@ export const cashTaken = (db: Db, scope: VenueNight) =>
 export const cashRefunded = (db: Db, {venueId, night}: VenueNight) =>
   db
     .selectFrom('sales')
-    .where('venueId', '=', venueId)
+    .where('sales.venueId', '=', venueId)
     .where('refundNight', '=', night)
     .where('refundDrawerId', 'is not', null);
 
+const writtenSinceSignOff = (
+  sales: ReturnType<typeof cashSales>,
+  drawer: 'sales.memberId' | 'refundDrawerId',
+  night: string,
+) =>
+  sales.innerJoin('closeOuts', join =>
+    join
+      .onRef('closeOuts.venueId', '=', 'sales.venueId')
+      .on('closeOuts.night', '=', night)
+      .onRef('closeOuts.memberId', '=', drawer)
+      .onRef('closeOuts.seq', '<', 'sales.seq'),
+  );
+
+const lineOf = (kind: LateCash['kind'], amount: string, at: string) =>
+  [
+    sql.lit(kind).as('kind'),
+    'closeOuts.memberId',
+    'id as saleId',
+    sql.raw<number>(amount).as('amountCents'),
+    sql.raw<string>(at).as('at'),
+  ] as const;
+
 /** How the cash of the signed drawers now differs from what was signed. */
 export const readLateCash = (db: Db, scope: VenueNight) => {
-  const signed = db
-    .selectFrom('closeOuts')
-    .where('venueId', '=', scope.venueId)
-    .where('night', '=', scope.night);
-  const drawers = signed.select('memberId');
-  const idsIn = (column: 'saleIds' | 'refundedSaleIds') =>
-    signed.select(({fn}) => fn<string>('unnest', [column]).as('id'));
-  const kind = (name: LateCash['kind']) => sql.lit(name).as('kind');
-  const paidOut = sql<number>`-amount_cents`.as('amountCents');
-
-  const sales = cashTaken(db, scope)
-    .where('memberId', 'in', drawers)
-    .where('id', 'not in', idsIn('saleIds'))
-    .select([
-      kind('sale'),
-      'memberId',
-      'id as saleId',
-      'amountCents',
-      'createdAt as at',
-    ]);
-  const refunds = cashRefunded(db, scope)
-    .where('refundDrawerId', 'in', drawers)
-    .where('id', 'not in', idsIn('refundedSaleIds'))
-    .select([
-      kind('refund'),
-      'refundDrawerId as memberId',
-      'id as saleId',
-      paidOut,
-      sql<string>`refunded_at`.as('at'),
-    ]);
-  const withdrawals = cashSales(db, scope)
-    .where('status', '=', 'failed')
-    .where('id', 'in', idsIn('saleIds'))
-    .select([
-      kind('withdrawal'),
-      'memberId',
-      'id as saleId',
-      paidOut,
-      'createdAt as at',
-    ]);
+  const {night} = scope;
+  const sales = writtenSinceSignOff(
+    cashTaken(db, scope),
+    'sales.memberId',
+    night,
+  )
+    .where(sql<boolean>`id <> all(sale_ids)`)
+    .select(lineOf('sale', 'amount_cents', 'created_at'));
+  const refunds = writtenSinceSignOff(
+    cashRefunded(db, scope),
+    'refundDrawerId',
+    night,
+  )
+    .where(sql<boolean>`id <> all(refunded_sale_ids)`)
+    .select(lineOf('refund', '-amount_cents', 'refunded_at'));
+  const withdrawals = writtenSinceSignOff(
+    cashSales(db, scope),
+    'sales.memberId',
+    night,
+  )
+    .where(sql<boolean>`status = 'failed' and id = any(sale_ids)`)
+    .select(lineOf('withdrawal', '-amount_cents', 'created_at'));
   return sales
     .unionAll([refunds, withdrawals])
     .orderBy('at')

@@ -3,7 +3,7 @@ import type {Drawer} from '@ropeline/core/contract/closeOuts';
 import {can} from '@ropeline/core/permissions';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
-import {cashRefunded, cashTaken, readLateCash, type VenueNight} from './cash';
+import {cashRefunded, readLateCash, type VenueNight} from './cash';
 
 const cents = sql<number>`sum(amount_cents)`.as('cents');
 const orZero = (column: string) => sql<number>`coalesce(${sql.ref(column)}, 0)`;
@@ -17,8 +17,12 @@ export const liveFigures = (db: Db, scope: VenueNight) => {
       .where('venueId', '=', scope.venueId)
       .where('night', '=', scope.night)
       .groupBy('memberId');
-  const taken = cashTaken(db, scope)
-    .select(['memberId', cents, db.fn.countAll().as('count')])
+  const taken = db
+    .selectFrom('saleTotals')
+    .select(['memberId', cents, sql<number>`sum(sales)`.as('count')])
+    .where('venueId', '=', scope.venueId)
+    .where('night', '=', scope.night)
+    .where('tender', '=', 'cash')
     .groupBy('memberId');
   const refunded = cashRefunded(db, scope)
     .select(['refundDrawerId', cents])

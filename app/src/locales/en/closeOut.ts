@@ -29,7 +29,7 @@ export const closeOut = {
   quietPhone: {
     title: 'This phone has gone quiet',
     message:
-      'Any cash taken since its last sync is missing here. Have {{name}} open the door with a connection before you count.',
+      'Any cash taken since its last sync is missing here. Have {{name}} open Ropeline with a connection before you count.',
   },
   flags: {
     title: 'This night has open flags',
@@ -86,7 +86,7 @@ export const closeOut = {
       withdrawal: 'Sale withdrawn',
     },
     total: 'Late total',
-    hindsight: 'Had they synced before the count',
+    hindsight: 'Difference had all synced in time',
     showAll: 'Show all {{count}}',
   },
   print: {

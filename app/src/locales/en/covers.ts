@@ -23,7 +23,10 @@ export const covers = {
     guest_list: 'Guest list',
   },
   sections: {
-    weekly: {title: 'Every week', detail: 'Outside these hours entry is free.'},
+    weekly: {
+      title: 'Every week',
+      detail: 'Outside these hours no cover is charged.',
+    },
     dated: {
       title: 'Special nights',
       detail: 'These replace the weekly covers for their whole night.',

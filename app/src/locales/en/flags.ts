@@ -46,7 +46,8 @@ export const flags = {
     price_mismatch:
       '{{who}} took {{amount}} in cash, where the prices in force expected {{expected}}.',
     promotion_misused: '{{who}} applied “{{subject}}” to a {{amount}} sale.',
-    oversold: '{{who}} sold {{subject}} at the door for {{amount}}.',
+    oversold:
+      '{{who}} took {{amount}} at the door for the ticket type “{{subject}}”.',
     sale_withdrawn:
       '{{who}} began a {{amount}} cash sale, and then took no cash for it.',
     late_sync:

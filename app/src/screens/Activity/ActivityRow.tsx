@@ -14,6 +14,7 @@ import {View} from 'react-native';
 import {MenuRow} from '../../components/MenuRow';
 import {themedStyles} from '../../constants/palette';
 import {GUTTER} from '../../constants/theme';
+import {useGo} from '../../navigation/useGo';
 import {useFormat} from '../../store/useFormat';
 import {activitySentence} from './activitySentence';
 
@@ -29,15 +30,25 @@ const ICONS = {
   venue: Store,
 };
 
+const useLink = ({detail}: Activity) => {
+  const go = useGo();
+  if (detail.kind === 'refund') return () => go.to('Sale', {id: detail.saleId});
+  if (detail.kind === 'void')
+    return () => go.to('Ticket', {id: detail.ticketId});
+  return undefined;
+};
+
 export const ActivityRow = memo(({line}: Props) => {
   const styles = useStyles();
   const format = useFormat();
+  const open = useLink(line);
   return (
     <View style={styles.row}>
       <MenuRow
         icon={ICONS[GROUP_OF_ACTIVITY[line.detail.kind]]}
         label={activitySentence(line, format)}
         detail={format.dateTime(line.at)}
+        onPress={open}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import type {Drawer} from '@ropeline/core/contract/closeOuts';
 import Coins from 'lucide-react-native/icons/coins';
-import Vault from 'lucide-react-native/icons/vault';
+import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -25,7 +25,7 @@ export const CashButtons = ({drawer}: Props) => {
         />
         <Button
           variant="outlined"
-          icon={Vault}
+          icon={BanknoteArrowDown}
           label={t('closeOut.drop.action')}
           onPress={() => setSheet('drop')}
         />

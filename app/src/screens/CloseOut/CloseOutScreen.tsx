@@ -8,13 +8,12 @@ import {NightPicker} from '../../components/NightPicker';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {Stack} from '../../components/Stack';
-import {contentWidth, GUTTER} from '../../constants/theme';
+import {GUTTER} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
 import {useNightParam} from '../../navigation/useNightParam';
 import {useLayout} from '../../utils/useLayout';
-import {DrawerActions} from './DrawerActions';
-import {DrawerDetail} from './DrawerDetail';
 import {DrawerList} from './DrawerList';
+import {DrawerPane} from './DrawerPane';
 
 export const CloseOutScreen = () => {
   const {t} = useTranslation();
@@ -56,13 +55,9 @@ export const CloseOutScreen = () => {
             </QueryView>
           </ScrollView>
         }
+        scroll={false}
         detail={
-          picked && (
-            <Stack key={night + picked.memberId} gap={20} style={styles.detail}>
-              <DrawerDetail drawer={picked} />
-              <DrawerActions drawer={picked} />
-            </Stack>
-          )
+          picked && <DrawerPane key={night + picked.memberId} drawer={picked} />
         }
       />
     </Screen>
@@ -72,5 +67,4 @@ export const CloseOutScreen = () => {
 const styles = StyleSheet.create({
   list: {flexGrow: 1, gap: 16, paddingVertical: 16},
   picker: {paddingHorizontal: GUTTER},
-  detail: {width: '100%', maxWidth: contentWidth.narrow, alignSelf: 'center'},
 });

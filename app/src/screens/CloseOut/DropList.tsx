@@ -1,6 +1,6 @@
 import type {CashDrop, Drawer} from '@ropeline/core/contract/closeOuts';
 import Trash from 'lucide-react-native/icons/trash';
-import Vault from 'lucide-react-native/icons/vault';
+import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
 import {useTranslation} from 'react-i18next';
 import {useRemoveDropMutation} from '../../api/closeOuts';
 import {IconButton} from '../../components/IconButton';
@@ -39,7 +39,7 @@ export const DropList = ({
         {drops.map(drop => (
           <MenuRow
             key={drop.id}
-            icon={Vault}
+            icon={BanknoteArrowDown}
             label={format.money(drop.amountCents)}
             detail={joinDetails(format.time(drop.at), drop.recordedByName)}
             trailing={

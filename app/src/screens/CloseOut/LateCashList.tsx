@@ -9,6 +9,7 @@ import {MenuRow} from '../../components/MenuRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {useGo} from '../../navigation/useGo';
 import {useFormat} from '../../store/useFormat';
 import {joinDetails} from '../../utils/format';
 import {Difference} from './Difference';
@@ -19,6 +20,7 @@ const SHOWN_AT_FIRST = 5;
 
 export const LateCashList = ({signOff}: Props) => {
   const {t} = useTranslation();
+  const go = useGo();
   const format = useFormat();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const {late, differenceCents} = signOff;
@@ -35,6 +37,7 @@ export const LateCashList = ({signOff}: Props) => {
             label={t(`closeOut.late.kinds.${kind}`)}
             detail={joinDetails(format.time(at), receiptNumber(saleId))}
             trailing={<Text figures>{format.money(amountCents)}</Text>}
+            onPress={() => go.to('Sale', {id: saleId})}
           />
         ))}
         {late.length > limit && (

@@ -1,3 +1,4 @@
+import {allCashTaken} from '@ropeline/core/closeOuts';
 import type {Drawer} from '@ropeline/core/contract/closeOuts';
 import {sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
@@ -24,7 +25,7 @@ export const NightSummary = ({drawers}: Props) => {
       <View>
         <Text variant="small">{t('closeOut.summary.title')}</Text>
         <Text variant="display" figures>
-          {format.money(sumBy(drawers, ({salesCents}) => salesCents))}
+          {format.money(sumBy(drawers, allCashTaken))}
         </Text>
       </View>
       <Stack gap={8}>

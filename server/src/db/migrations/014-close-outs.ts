@@ -32,8 +32,9 @@ create table close_outs (
   refunds_cents bigint not null,
   drops_cents bigint not null,
   counted_cents bigint not null check (counted_cents >= 0),
-  -- The Sales behind the figures. Any other came later, which neither its time
-  -- (the phone's) nor its seq (new with each update) could tell.
+  -- A Sale with a higher seq was written since: new, or only updated. The ids
+  -- behind the figures tell which.
+  seq bigint not null default locked_seq(),
   sale_ids uuid[] not null,
   refunded_sale_ids uuid[] not null,
   note text not null,
@@ -46,7 +47,7 @@ create table close_outs (
 create trigger append_only before update or delete on close_outs
   for each row execute function refuse_change();
 
-create index on sales (venue_id, night) where method = 'cash';
+create index on sales (venue_id, night, member_id, seq) where method = 'cash';
 create index on sales (venue_id, refund_night) where refund_drawer_id is not null;
 
 create index on activity (venue_id, at, id);

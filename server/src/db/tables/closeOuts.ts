@@ -1,4 +1,5 @@
 import type {CashFigures} from '@ropeline/core/contract/closeOuts';
+import type {GeneratedAlways} from 'kysely';
 import type {Timestamp} from './columns';
 
 type DrawerRow = {venueId: string; night: string; memberId: string};
@@ -14,6 +15,7 @@ export type CloseOutTables = {
   closeOuts: DrawerRow &
     CashFigures & {
       countedCents: number;
+      seq: GeneratedAlways<number>;
       saleIds: string[];
       refundedSaleIds: string[];
       note: string;
