@@ -1,4 +1,3 @@
-import type {Customer} from '@ropeline/core/contract/customers';
 import Contact from 'lucide-react-native/icons/contact';
 import type {AreaScreens} from '../../navigation/declarations';
 import {CustomerScreen} from './CustomerScreen';

@@ -12,6 +12,7 @@ import {DateTimeField} from '../../components/form/DateTimeField';
 import {NumberField} from '../../components/form/NumberField';
 import {SelectField} from '../../components/form/SelectField';
 import type {SchemaForm} from '../../components/form/useSchemaForm';
+import {Notice} from '../../components/Notice';
 import {useTonight} from '../../store/clock';
 import {useVenue} from '../../store/hooks';
 import {useFormat} from '../../store/useFormat';

@@ -1,4 +1,3 @@
-import type {Reservation} from '@ropeline/core/contract/reservations';
 import Armchair from 'lucide-react-native/icons/armchair';
 import type {AreaScreens} from '../../navigation/declarations';
 import {ReservationEditorScreen} from './ReservationEditorScreen';
