@@ -69,9 +69,10 @@ const saveType = async (
   fieldPrefix = '',
 ) => {
   const {name, priceCents, quantity, position} = type;
-  const {saleStart = null, saleEnd = null} = type;
+  const saleStart = type.saleStart ? new Date(type.saleStart) : null;
+  const saleEnd = type.saleEnd ? new Date(type.saleEnd) : null;
   const values = {name, priceCents, quantity, position, saleStart, saleEnd};
-  if (!isInOrder(saleStart, saleEnd))
+  if (!isInOrder(type.saleStart, type.saleEnd))
     throw invalid({[`${fieldPrefix}saleEnd`]: 'endBeforeStart'});
   if (!before)
     return trx

@@ -7,7 +7,7 @@ export const events = {
   empty: {
     upcoming: {
       title: 'No upcoming events',
-      message: 'Create one, publish it, and share its link to sell tickets.',
+      message: 'Publish one and share its link to sell tickets.',
     },
     past: {
       title: 'No past events',
@@ -145,7 +145,7 @@ export const events = {
   },
   refunds: {
     title: 'Refunds',
-    progress: '{{refunded}} of {{total}} sales refunded',
+    progress: '{{refunded}} of {{total}} refunded',
     amounts: '{{refunded}} of {{total}}',
     running: 'Refunding',
     runningHint: 'This goes on if you leave the screen.',

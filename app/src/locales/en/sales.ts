@@ -76,7 +76,7 @@ export const sales = {
     blocks_one: 'Its ticket stops working at once.',
     blocks_other: 'All {{count}} tickets of this sale stop working at once.',
     ways: {
-      cash: 'Hand {{amount}} back in cash. It comes off that drawer’s close-out tonight.',
+      cash: 'Hand {{amount}} back in cash. Tonight’s close-out takes it off the drawer that pays.',
       terminal:
         'Key the refund of {{amount}} into your own card terminal. Ropeline only records it.',
       gateway: '{{amount}} goes back to the card that paid.',

@@ -2,8 +2,9 @@ import {
   MAX_TICKET_TYPES,
   type VenueEvent,
 } from '@ropeline/core/contract/events';
+import {isEqual, omitBy} from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -33,26 +34,30 @@ export const EventEditor = ({event}: Props) => {
   const [create] = useCreateEventMutation();
   const [edit] = useEditEventMutation();
   const schema = useMemo(() => eventFormFor(venue), [venue]);
+  const [opened] = useState(() => event && valuesOf(event, venue));
 
   const form = useSchemaForm({
     schema,
-    defaults: event
-      ? valuesOf(event, venue)
-      : {
-          name: '',
-          description: '',
-          night: tonight,
-          startTime: '22:00',
-          endTime: '04:00',
-          endDate: null,
-          ticketTypes: [blankType(t('events.editor.firstType'))],
-        },
+    defaults: opened ?? {
+      name: '',
+      description: '',
+      night: tonight,
+      startTime: '22:00',
+      endTime: '04:00',
+      endDate: null,
+      ticketTypes: [blankType(t('events.editor.firstType'))],
+    },
     onSubmit: async body => {
       if (!event) {
         const {id} = await create({body}).unwrap();
         return go.replace('TicketSales', {id});
       }
-      await edit({params: {id: event.id}, body}).unwrap();
+      // What was left alone is not sent, so someone else's edit of it stands.
+      const before = schema.safeParse(opened).data;
+      const changes = omitBy(body, (value, key) =>
+        isEqual(value, before?.[key]),
+      );
+      await edit({params: {id: event.id}, body: changes}).unwrap();
       toast.success(t('common.saved'));
       go.back();
     },
@@ -76,14 +81,6 @@ export const EventEditor = ({event}: Props) => {
         label={t('events.editor.name')}
       />
       <HoursFields form={form} event={event} />
-      <TextField
-        form={form}
-        name="description"
-        kind="note"
-        optional
-        label={t('events.editor.description')}
-        hint={t('events.editor.descriptionHint')}
-      />
       <Section
         title={t('events.editor.types')}
         detail={
@@ -107,6 +104,14 @@ export const EventEditor = ({event}: Props) => {
           />
         )}
       </Section>
+      <TextField
+        form={form}
+        name="description"
+        kind="note"
+        optional
+        label={t('events.editor.description')}
+        hint={t('events.editor.descriptionHint')}
+      />
     </FormScreen>
   );
 };

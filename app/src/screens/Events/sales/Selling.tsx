@@ -63,11 +63,13 @@ export const Selling = ({event}: Props) => {
           />
         </Card>
       )}
-      {status === 'on_sale' && checkoutUrl !== null && (
-        <Card title={t('events.link.title')} detail={t('events.link.hint')}>
-          <ShareLink title={name} url={checkoutUrl} />
-        </Card>
-      )}
+      {status === 'on_sale' &&
+        checkoutUrl !== null &&
+        ticketTypes.length > 0 && (
+          <Card title={t('events.link.title')} detail={t('events.link.hint')}>
+            <ShareLink title={name} url={checkoutUrl} />
+          </Card>
+        )}
     </>
   );
 };

@@ -26,6 +26,10 @@ export const TicketSales = ({event, onDeleted}: Props) => {
     overview.current?.scrollTo({y: 0});
   }, [event.status]);
 
+  // The link leads until it has sold something.
+  const isSelling = event.status === 'on_sale' && event.totals.sold > 0;
+  const tiles = <SalesTiles totals={event.totals} />;
+
   return (
     <>
       <View style={styles.parts}>
@@ -48,12 +52,13 @@ export const TicketSales = ({event, onDeleted}: Props) => {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.overview}>
           <Poster banner event={event} />
+          {isSelling && tiles}
           {event.status === 'cancelled' ? (
             <EventRefunds eventId={event.id} />
           ) : (
             <Selling event={event} />
           )}
-          <SalesTiles totals={event.totals} />
+          {!isSelling && tiles}
           <TypeSales event={event} />
           <EventActions event={event} onDeleted={onDeleted} />
         </ScrollView>
