@@ -11,5 +11,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!.*(react-native|@react-navigation|@shopify|@reduxjs|react-redux|immer|@noble|@hookform|@ungap|d3-|uuid))',
   ],
+  // An app never shuts down, so its cache timers outlive the test that starts it.
+  forceExit: true,
   testTimeout: 60_000,
 };

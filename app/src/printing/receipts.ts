@@ -56,10 +56,6 @@ const scannable = (code: string): ReceiptBlock[] => [
   text(formatTicketCode(code)),
 ];
 
-/** From the random end of the id, so that a phone can number a sale offline. */
-export const receiptNumber = (localId: string) =>
-  `${localId.slice(-8, -4)}-${localId.slice(-4)}`.toUpperCase();
-
 export const receiptHeader = (
   venue: ReceiptVenue,
   at: Instant,

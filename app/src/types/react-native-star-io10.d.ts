@@ -50,7 +50,6 @@ export const StarIO10DiagInfoUpload: {instance: {isEnabled: boolean}};
 
 export enum StarIO10ErrorCode {
   BluetoothUnavailable = 2000,
-  NetworkUnavailable = 2001,
 }
 
 export class StarIO10Error extends Error {

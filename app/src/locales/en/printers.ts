@@ -15,7 +15,7 @@ export const printers = {
   links: {
     lan: 'Network',
     bluetooth: 'Bluetooth',
-    dialog: 'Any printer this device knows',
+    dialog: 'Any installed printer',
   },
   empty: {
     title: 'No printer yet',

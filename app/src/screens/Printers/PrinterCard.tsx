@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@ropeline/core/nights';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +15,7 @@ import {useConfirm} from '../../components/useConfirm';
 import {usePrinting} from '../../components/usePrinting';
 import type {Printer} from '../../printing/printers';
 import {testPage} from '../../printing/receipts';
+import {useNow} from '../../store/clock';
 import {useVenue} from '../../store/hooks';
 import {connectionOf} from './connectionOf';
 
@@ -34,6 +36,7 @@ export const PrinterCard = ({
 }: Props) => {
   const {t} = useTranslation();
   const venue = useVenue();
+  const now = useNow(MINUTE_MS);
   const confirm = useConfirm();
   const {print, printing} = usePrinting();
   const {name} = printer;
@@ -75,7 +78,7 @@ export const PrinterCard = ({
           variant="outlined"
           label={t('printers.test')}
           busy={printing}
-          onPress={() => print(testPage(venue, Date.now(), printer), printer)}
+          onPress={() => print(testPage(venue, now, printer), printer)}
           style={styles.action}
         />
         {!isDefault && (

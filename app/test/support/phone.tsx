@@ -1,0 +1,53 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  configure,
+} from '@testing-library/react-native';
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+import {AppRegistry} from 'react-native';
+
+// Only a failing test waits this long.
+configure({asyncUtilTimeout: 20_000});
+
+// A real server and real timers answer when they will, outside any act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** The real server on PostgreSQL, with what serverProcess.mts puts in it. */
+export const startServer = async () => {
+  const child = fork(path.join(__dirname, 'serverProcess.mts'), {
+    execArgv: ['--import=tsx'],
+  });
+  const exited = once(child, 'exit');
+  const [facts] = await Promise.race([once(child, 'message'), exited]);
+  if (!facts?.url) throw new Error('The test server did not start.');
+  return {
+    ...facts,
+    stop: () => {
+      child.disconnect();
+      return exited;
+    },
+  };
+};
+
+const registering = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+const [[registeredName, provideRoot]] = registering.mock.calls;
+
+export {registeredName};
+
+/** Renders what the phone entry registered, as the native side does at launch. */
+export const launchApp = () => {
+  const Root = provideRoot();
+  return render(<Root />);
+};
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const press = async name =>
+  fireEvent.press(await screen.findByRole('button', {name}));

@@ -1,0 +1,16 @@
+// Runs outside Jest, whose React Native set-up the server cannot live in.
+// Whatever a test needs in the venue is made here and sent to it.
+import {startTestServer} from '../../../test/support/testServer';
+import {openVenue, PASSWORD} from '../../../test/support/venue';
+
+const server = await startTestServer();
+process.once('disconnect', () => server.stop());
+
+const club = await openVenue(server);
+
+process.send({
+  url: server.url,
+  venueName: club.owner.venue.name,
+  ownerEmail: club.owner.user.email,
+  password: PASSWORD,
+});
