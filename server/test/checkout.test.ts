@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {countBy, range} from 'es-toolkit';
+import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
 import {buyTickets, visit} from '../../test/support/checkout';
 import {addEvent} from '../../test/support/rows';
@@ -166,9 +167,21 @@ describe('holds', () => {
       payments,
       logLevel: 'fatal',
     });
-    const orders = await Promise.all(
-      range(50).map(index => buyTickets(index % 2 ? server : second, event)),
-    );
+    await second.services.background.idle();
+    // No hold is written until both servers are in the middle of one.
+    const racing = await server.db.transaction().execute(async trx => {
+      await sql`lock table ticket_holds in share mode`.execute(trx);
+      const started = range(50).map(index =>
+        buyTickets(index % 2 ? server : second, event),
+      );
+      const waiting = sql`select from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'`;
+      await soon(
+        async () => (await waiting.execute(server.db)).rows,
+      ).toHaveLength(2);
+      return started;
+    });
+    const orders = await Promise.all(racing);
     await Promise.all(
       orders.filter(order => order.payUrl).map(order => pay(order)),
     );
