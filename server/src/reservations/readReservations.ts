@@ -13,24 +13,6 @@ import {listTables} from '../tables/tables';
 import {reservationSnapshot} from './snapshot';
 import {ACTIVE_STATUSES, STATUSES_BY_FILTER} from './statuses';
 
-const STORED_FIELDS = [
-  'id',
-  'night',
-  'time',
-  'startsAt',
-  'endsAt',
-  'customerId',
-  'name',
-  'phone',
-  'partySize',
-  'tableId',
-  'serverMemberId',
-  'minSpendCents',
-  'depositCents',
-  'status',
-  'note',
-] as const;
-
 /** The member's own id, when they may see only what is assigned to them. */
 const confinedTo = ({member}: Actor) =>
   can(member.role, 'reservations.all') ? null : member.id;
@@ -38,21 +20,22 @@ const confinedTo = ({member}: Actor) =>
 export const reservationsSeenBy = (db: Db, actor: Actor) => {
   const all = db
     .selectFrom('reservations as r')
-    .select(STORED_FIELDS)
+    .leftJoin('tables as t', join =>
+      join.onRef('t.venueId', '=', 'r.venueId').onRef('t.id', '=', 'r.tableId'),
+    )
+    .leftJoin('members as s', 's.id', 'r.serverMemberId')
+    .selectAll('r')
     .select([
       'r.seq as version',
+      't.label as tableLabel',
+      't.capacity as tableCapacity',
+      's.displayName as serverName',
       sql<number | null>`case when not r.until_closing
         then extract(epoch from r.ends_at - r.starts_at)::int / 60 end`.as(
         'holdMinutes',
       ),
       sql<number>`(select coalesce(sum(count), 0) from check_ins
         where ref_id = r.id and source = 'reservation')`.as('arrivedCount'),
-      sql<string | null>`(select label from tables
-        where venue_id = r.venue_id and id = r.table_id)`.as('tableLabel'),
-      sql<number | null>`(select capacity from tables
-        where venue_id = r.venue_id and id = r.table_id)`.as('tableCapacity'),
-      sql<string | null>`(select display_name from members
-        where id = r.server_member_id)`.as('serverName'),
       markOn(actor.venue.id, 'r.customerId', sql.ref('r.night')).as('mark'),
     ])
     .where('r.venueId', '=', actor.venue.id)
