@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {
@@ -8,6 +8,7 @@ import {
   startServer,
   type,
 } from './support/phone';
+import {camera, showCode} from './support/nativeCamera';
 import {storage} from '../src/db/storage';
 import {phoneDevice} from '../src/device/phone/phoneDevice';
 
@@ -18,6 +19,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
+const scan = async code => {
+  await waitFor(() => expect(camera.view?.isActive).toBe(true));
+  await showCode(code);
+};
+
 test.each([
   'android/app/src/main/java/com/ropeline/app/MainActivity.kt',
   'ios/Ropeline/AppDelegate.swift',
@@ -27,16 +33,17 @@ test.each([
   );
 });
 
-test('a new phone finds its server, signs in and stays signed in', async () => {
+test('a new phone finds its server, signs in, scans a ticket and knows it after a restart', async () => {
   const firstLaunch = launchApp();
   await type('Server address', server.url);
   await press('Connect');
 
-  await type('E-mail', server.ownerEmail);
+  await type('E-mail', server.doorEmail);
   await type('Password', server.password);
   await press('Sign in');
   await press(new RegExp(server.venueName));
-  await screen.findByRole('link', {name: 'More'});
+  await scan(server.ticketCode);
+  expect(await screen.findAllByText('Checked in')).not.toHaveLength(0);
 
   const [token] = (await phoneDevice.tokenStore.read()).split(' ');
   const outsideKeychain = JSON.stringify(
@@ -47,5 +54,6 @@ test('a new phone finds its server, signs in and stays signed in', async () => {
 
   firstLaunch.unmount();
   launchApp();
-  expect(await screen.findByRole('link', {name: 'More'})).toBeOnTheScreen();
+  await scan(server.ticketCode);
+  expect(await screen.findAllByText(/Already used/)).not.toHaveLength(0);
 });

@@ -17,6 +17,9 @@ globalThis.WebSocket = class extends WebSocket {
   }
 };
 
+// Its absence would tell react-native-get-random-values to use Math.random.
+globalThis.nativeCallSyncHook = () => {};
+
 const keychain = new Map();
 
 Object.assign(NativeModules, starModules, {
