@@ -67,9 +67,9 @@ export const BarChart = ({
     : null;
 
   const spoken = series.map(({name, values}) =>
-    t('common.labelled', {
-      label: name,
-      value: values
+    t('reports.chart', {
+      name,
+      values: values
         .map((value, index) => `${labels[index]?.full} ${formatValue(value)}`)
         .join('; '),
     }),

@@ -11,7 +11,7 @@ export const dashboard = {
     moreEvents_one: '1 more event',
     moreEvents_other: '{{count}} more events',
     openDoor: 'Open the door',
-    closeOut: 'Open the close-out',
+    closeOut: 'Cash close-out',
     ticketSales: 'See ticket sales',
     planEvent: 'Plan an event',
     flags_one: '{{shown}} open flag',

@@ -9,6 +9,7 @@ export const reports = {
   total: 'Total',
   people: 'People',
   percent: '{{percent}}%',
+  chart: '{{name}}, chart. {{values}}',
   noFigure: '–',
   fromTime: 'From {{time}}',
   showMore: 'Show more',

@@ -84,7 +84,7 @@ const Fact = ({label, value}: {label: string; value: string}) => {
   const size =
     split || value.length <= 9
       ? 'title'
-      : value.length <= 11
+      : value.length <= 10
         ? 'heading'
         : 'strong';
   return (

@@ -29,6 +29,8 @@ import {StageLights} from './StageLights';
 
 type Props = {figures: Dashboard};
 
+const LONG_NAME = 40;
+
 /** The night at a glance, in the door's dark palette, with its main action. */
 export const NightHero = ({figures}: Props) => {
   const {split} = useLayout();
@@ -81,7 +83,11 @@ const Billing = ({figures: {night, events}}: Props) => {
           )}
         </Text>
       </Inline>
-      <Text role="heading" aria-level={2} variant="display" numberOfLines={3}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={event && event.name.length > LONG_NAME ? 'heading' : 'display'}
+        numberOfLines={3}>
         {event?.name ??
           t('dashboard.hero.weekdayNight', {
             weekday: moment.utc(night).format('dddd'),
