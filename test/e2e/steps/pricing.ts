@@ -25,6 +25,7 @@ export const draftCover = async (
   const sheet = page.getByRole('dialog');
   if (date) {
     await pick(sheet, 'One night');
+    await field(sheet, 'Night').clear();
     await field(sheet, 'Night').fill(date);
   } else {
     for (const name of nights)

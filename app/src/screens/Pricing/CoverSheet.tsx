@@ -1,7 +1,7 @@
 import {newCover, type CoverSchedule} from '@ropeline/core/contract/pricing';
 import {WEEK} from '@ropeline/core/covers';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWatch} from 'react-hook-form';
 import {useAddCoverMutation, useEditCoverMutation} from '../../api/pricing';
 import {Columns} from '../../components/Columns';
 import {ChoiceField} from '../../components/form/ChoiceField';
@@ -22,6 +22,11 @@ type Props = {cover?: CoverSchedule; onClose: () => void};
 
 const AUDIENCES = ['both', 'ga', 'guest_list'] as const;
 
+const datedCover = newCover.refine(cover => cover.specificDate, {
+  path: ['specificDate'],
+  error: 'date',
+});
+
 export const CoverSheet = ({cover, onClose}: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
@@ -29,8 +34,9 @@ export const CoverSheet = ({cover, onClose}: Props) => {
   const {nightCutoff} = useVenue();
   const [addCover] = useAddCoverMutation();
   const [editCover] = useEditCoverMutation();
+  const [dated, setDated] = useState(Boolean(cover?.specificDate));
   const form = useSchemaForm({
-    schema: newCover,
+    schema: dated ? datedCover : newCover,
     defaults: cover ?? {
       daysOfWeek: [],
       specificDate: null,
@@ -46,8 +52,13 @@ export const CoverSheet = ({cover, onClose}: Props) => {
       onClose();
     },
   });
-  const dated =
-    useWatch({control: form.control, name: 'specificDate'}) !== null;
+
+  const changeRepeats = (once: boolean) => {
+    if (once === dated) return;
+    setDated(once);
+    form.setValue('specificDate', once ? tonight : null, {shouldDirty: true});
+    form.clearErrors(['daysOfWeek', 'specificDate']);
+  };
 
   return (
     <FormSheet
@@ -62,11 +73,7 @@ export const CoverSheet = ({cover, onClose}: Props) => {
           {value: true, label: t('covers.form.dated')},
         ]}
         value={dated}
-        onChange={once =>
-          form.setValue('specificDate', once ? tonight : null, {
-            shouldDirty: true,
-          })
-        }
+        onChange={changeRepeats}
       />
       {dated ? (
         <DateTimeField
