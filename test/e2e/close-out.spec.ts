@@ -1,6 +1,8 @@
+import {sumBy} from 'es-toolkit';
 import {admit, cashCover, send} from '../support/operations';
 import {addCover, addEvent, addTicket} from '../support/rows';
-import {friday} from '../support/times';
+import {FRIDAY, friday} from '../support/times';
+import {downloadCsv, openReports} from './steps/reports';
 import {
   answer,
   button,
@@ -110,5 +112,19 @@ test('a manager closes the night, and a phone syncs late', async ({
     await page.getByRole('radio', {name: 'Refunds'}).click();
     await expect(signature).toBeHidden();
     await expect(text(page, 'Test Owner refunded $40.00.')).toBeVisible();
+  });
+
+  await test.step('the Sales CSV holds the same cash, with the late sale', async () => {
+    await page.goto('/app/');
+    await openReports(page, 'Tonight');
+    const rows = await downloadCsv(page, 'Sales');
+    const cash = rows.filter(row => row.Cashier === 'Dana');
+    expect(sumBy(cash, row => Number(row.Amount))).toBe(6470);
+    expect(sumBy(cash, row => Number(row.Revenue))).toBe(6430);
+    expect(cash.at(-1)).toMatchObject({
+      Night: FRIDAY,
+      Time: expect.stringContaining('2027-01-16 01:30'),
+      Amount: '50.00',
+    });
   });
 });
