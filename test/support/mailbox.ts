@@ -6,13 +6,15 @@ import {eventually} from './eventually';
 /** A real SMTP server on loopback that keeps what it receives. */
 export const startMailbox = async () => {
   const messages = [];
-  const behaviour = {refusing: false};
+  const behaviour = {refusing: false, hanging: false};
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onMailFrom: (_sender, _session, done) =>
-      done(behaviour.refusing ? new Error('Refused') : null),
+    onMailFrom: (_sender, _session, done) => {
+      if (!behaviour.hanging)
+        done(behaviour.refusing ? new Error('Refused') : null);
+    },
     onData: (stream, _session, done) =>
       simpleParser(stream, {keepCidLinks: true}).then(message => {
         messages.push(message);
