@@ -19,7 +19,8 @@ import {Text} from './Text';
 export type OverlayProps = {
   title: string;
   subtitle?: string;
-  onClose: () => void;
+  /** Left out, it cannot be closed. */
+  onClose?: () => void;
   /** Buttons that stay in view. */
   footer?: ReactNode;
   /** False for a list, which then gets a fixed height and no gutter. */
@@ -62,7 +63,7 @@ export const Overlay = ({
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={() => onClose()}
+          onPress={() => onClose?.()}
         />
         <View
           style={[
@@ -88,12 +89,14 @@ export const Overlay = ({
                 </Text>
               ) : null}
             </View>
-            <IconButton
-              icon={X}
-              variant="quiet"
-              label={t('common.close')}
-              onPress={onClose}
-            />
+            {onClose && (
+              <IconButton
+                icon={X}
+                variant="quiet"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            )}
           </Inline>
           {scroll ? (
             <ScrollView
@@ -150,6 +153,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.outline,
   },
   header: {
+    minHeight: palette.target + 16,
     paddingLeft: GUTTER,
     paddingRight: 8,
     paddingTop: 12,
