@@ -1,6 +1,7 @@
 import {receiptNumber} from '../../core/src/charges';
 import {cashCover, send} from '../support/operations';
 import {addCover, addEvent, addPromotion, addTicket} from '../support/rows';
+import {openDoorTab, takeCashCover} from './steps/door';
 import {
   answer,
   button,
@@ -15,7 +16,7 @@ import {
 import {expect, test} from './support/fixtures';
 import {connectPrinter, printedReceipts} from './support/printer';
 
-test('door staff reprint their own Sale offline, and a manager refunds it from their drawer', async ({
+test('door staff reprint their own Sales offline, and a manager refunds it from their drawer', async ({
   page,
   context,
   club,
@@ -29,14 +30,26 @@ test('door staff reprint their own Sale offline, and a manager refunds it from t
   await send(door, cover);
   await send(club.owner, cashCover(1, 0, 2000));
 
-  await signIn(page, door, 'sales');
+  const saleOf = amount => group(page, 'GA cover').filter({hasText: amount});
+  await signIn(page, door);
   await connectPrinter(page);
-  await expect(group(page, 'GA cover')).toHaveCount(1);
+  await openDoorTab(page, 'GA');
+  await expect(text(page, '$20.00').first()).toBeVisible();
   await context.setOffline(true);
-  await group(page, 'GA cover').click();
-  await button(page, 'Reprint').click();
-  await expect.poll(() => printedReceipts(page)).toHaveLength(1);
-  expect((await printedReceipts(page))[0].split('\n')).toEqual(
+  await takeCashCover(page, {women: 1}, '$10.00');
+  await button(page, 'More').click();
+  await button(page, /^Sales/).click();
+  await expect(group(page, 'GA cover')).toHaveCount(2);
+  await expect(saleOf('$10.00')).toContainText('Waiting to sync');
+  for (const amount of ['$25.00', '$10.00']) {
+    await saleOf(amount).click();
+    await button(page, 'Reprint').click();
+    await page.goBack();
+  }
+  await expect.poll(() => printedReceipts(page)).toHaveLength(2);
+  const [synced, queued] = await printedReceipts(page);
+  expect(queued).toContain('Total $10.00');
+  expect(synced.split('\n')).toEqual(
     expect.arrayContaining([
       'REPRINT',
       '2 × Cover, men $40.00',
@@ -70,5 +83,6 @@ test('door staff reprint their own Sale offline, and a manager refunds it from t
       refundDrawerId: door.member.id,
     }),
   );
-  await expect(group(page, 'GA cover')).toContainText('Refunded');
+  await expect(saleOf('$25.00')).toContainText('Refunded');
+  await expect(saleOf('$10.00')).toContainText('Paid');
 });

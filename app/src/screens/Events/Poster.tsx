@@ -1,6 +1,6 @@
 import type {VenueEvent} from '@ropeline/core/contract/events';
 import {eventStateOf} from '@ropeline/core/eventStates';
-import {MINUTE_MS} from '@ropeline/core/nights';
+import {DAY_MS, MINUTE_MS, toMillis} from '@ropeline/core/nights';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from '../../components/Chip';
@@ -27,6 +27,7 @@ export const Poster = ({event, banner}: Props) => {
   const now = useNow(MINUTE_MS);
   const tonight = useTonight();
   const {night, totals} = event;
+  const isLong = toMillis(event.endsAt) - toMillis(event.startsAt) >= DAY_MS;
   const isThisYear = night.slice(0, 4) === tonight.slice(0, 4);
 
   return (
@@ -47,7 +48,7 @@ export const Poster = ({event, banner}: Props) => {
             isThisYear ? format.night(night) : format.date(night),
             t('events.hours', {
               start: format.time(event.startsAt),
-              end: format.time(event.endsAt),
+              end: (isLong ? format.dateTime : format.time)(event.endsAt),
             }),
           )}
         </Text>

@@ -10,17 +10,20 @@ import {fromWallClock, wallClock, type VenueClock} from '@ropeline/core/nights';
 import {z} from 'zod';
 import type {SchemaForm} from '../../../components/form/useSchemaForm';
 
-const typeForm = ticketTypeFields
-  .pick({name: true, priceCents: true, quantity: true})
-  .extend({
-    id: z.string().optional(),
-    hasWindow: z.boolean(),
-    fromDate: night.nullable(),
-    fromTime: clockTime.nullable(),
-    untilDate: night.nullable(),
-    untilTime: clockTime.nullable(),
-  });
-type TypeValues = z.infer<typeof typeForm>;
+/** Null while its field is empty, and required all the same. */
+const blankAtFirst = (field: z.ZodInt) => field.nullable().pipe(field);
+
+const typeForm = ticketTypeFields.pick({name: true}).extend({
+  priceCents: blankAtFirst(ticketTypeFields.shape.priceCents),
+  quantity: blankAtFirst(ticketTypeFields.shape.quantity),
+  id: z.string().optional(),
+  hasWindow: z.boolean(),
+  fromDate: night.nullable(),
+  fromTime: clockTime.nullable(),
+  untilDate: night.nullable(),
+  untilTime: clockTime.nullable(),
+});
+type TypeValues = z.input<typeof typeForm>;
 
 export const hoursForm = z.object({
   night,
@@ -69,16 +72,16 @@ export const eventFormFor = (venue: VenueClock) =>
 
 export type EventForm = SchemaForm<ReturnType<typeof eventFormFor>>;
 
-/** Its price and quantity are left for the user to give. */
-export const blankType = (name = '') =>
-  ({
-    name,
-    hasWindow: false,
-    fromDate: null,
-    fromTime: null,
-    untilDate: null,
-    untilTime: null,
-  }) as TypeValues;
+export const blankType = (name = ''): TypeValues => ({
+  name,
+  priceCents: null,
+  quantity: null,
+  hasWindow: false,
+  fromDate: null,
+  fromTime: null,
+  untilDate: null,
+  untilTime: null,
+});
 
 export const valuesOf = (event: VenueEvent, venue: VenueClock) => ({
   name: event.name,
