@@ -243,10 +243,20 @@ describe('cash in place of a card whose result never came', () => {
     expect(await club.rows('ticketTypes')).toMatchObject([{soldCount: 2}]);
   });
 
+  test('may also be a second card, but never the card itself', async () => {
+    const {localId} = cardCover();
+    await charge({localId, replaces: localId});
+    const first = await charge();
+    await charge({replaces: first.id});
+    await soon(() => club.rows('refunds')).toMatchObject([
+      {saleId: first.id, status: 'paid'},
+    ]);
+  });
+
   test('stops a card that arrives after it', async () => {
     const {localId} = cardCover();
     await cashFor(localId);
-    expect((await tryCharge({localId})).body.code).toBe('paid_in_cash');
+    expect((await tryCharge({localId})).body.code).toBe('replaced');
   });
 
   test("cannot undo another member's card", async () => {

@@ -158,7 +158,7 @@ describe('an event that does not sell', () => {
 });
 
 describe('holds', () => {
-  test('fifty buyers racing for two tickets, on two servers, get two', async () => {
+  test('fifty buyers racing for the same two tickets, on two servers, get two', async () => {
     const event = await addEvent(club, {quantity: 2});
     const {databaseUrl, clock} = server;
     const second = await startTestServer({
@@ -172,7 +172,7 @@ describe('holds', () => {
     const racing = await server.db.transaction().execute(async trx => {
       await sql`lock table ticket_holds in share mode`.execute(trx);
       const started = range(50).map(index =>
-        buyTickets(index % 2 ? server : second, event),
+        buyTickets(index % 2 ? server : second, event, {quantity: 2}),
       );
       const waiting = sql`select from pg_stat_activity
         where datname = current_database() and wait_event_type = 'Lock'`;
@@ -186,7 +186,7 @@ describe('holds', () => {
       orders.filter(order => order.payUrl).map(order => pay(order)),
     );
     await second.stop();
-    expect(countBy(orders, order => order.status)).toEqual({200: 2, 409: 48});
+    expect(countBy(orders, order => order.status)).toEqual({200: 1, 409: 49});
     expect(await club.rows('ticketTypes')).toMatchObject([{soldCount: 2}]);
     expect((await buy(event)).heading).toBe('Sold out');
   });

@@ -25,7 +25,7 @@ const isRefusal = (error: unknown): error is ApiFailure =>
  */
 export const followCard = (
   body: NewCardSale,
-  onContact: (isAnswered: boolean) => void,
+  onPending: (answer: CardSale | null) => void,
 ) => {
   const params = {id: body.localId};
   let decision: CardDecision | undefined;
@@ -62,10 +62,10 @@ export const followCard = (
         const sale = await ask();
         if (sale.status !== 'pending') return {sale};
         isSaved = true;
-        onContact(true);
+        onPending(sale);
       } catch (error) {
         if (isRefusal(error)) return {refusal: error};
-        onContact(false);
+        onPending(null);
       }
       if (decision === sent) await pause();
     }

@@ -8,6 +8,9 @@ const newCardSale = z.object({
   localId: id.describe("The Sale's id. Sent twice, it charges once."),
   item: saleItem,
   promotionId: id.nullish(),
+  replaces: id
+    .nullish()
+    .describe('An earlier card for this charge, whose result never came.'),
   amountCents: amount
     .min(1, 'tooSmall')
     .describe("What the screen shows. Any other than the server's is a 409."),

@@ -79,7 +79,7 @@ export const startCard = async (
     const {sales, isReplaced} = await lookUp(trx, actor, id);
     if (sales.length > 0) return null;
     if (isReplaced)
-      throw conflict('paid_in_cash', 'This was already paid in cash.');
+      throw conflict('replaced', 'This was already charged another way.');
     const reader = await chooseReader(
       {...services, db: trx},
       venue.id,
@@ -103,7 +103,11 @@ export const startCard = async (
     if (charge) await trx.insertInto('charges').values(charge).execute();
     await trx
       .updateTable('sales')
-      .set({paymentRef: charge?.id, staffConfirmed: !charge})
+      .set({
+        paymentRef: charge?.id,
+        staffConfirmed: !charge,
+        replacesSaleId: request.replaces,
+      })
       .where('venueId', '=', venue.id)
       .where('id', '=', id)
       .execute();

@@ -5,24 +5,25 @@ import {changeVenue} from '../venues/lock';
 import {abandonCard, type SaleKey} from './abandonedCards';
 import {readVenue} from './readVenue';
 
-/** Card Sales that still stand, although the same member took cash in their place. */
+/** Card Sales that still stand, although the same member was paid again in their place. */
 export const replacedCards = (db: Db) =>
   db
-    .selectFrom('sales as cash')
+    .selectFrom('sales as later')
     .innerJoin('sales as card', join =>
       join
-        .onRef('card.venueId', '=', 'cash.venueId')
-        .onRef('card.id', '=', 'cash.replacesSaleId')
-        .onRef('card.memberId', '=', 'cash.memberId'),
+        .onRef('card.venueId', '=', 'later.venueId')
+        .onRef('card.id', '=', 'later.replacesSaleId')
+        .onRef('card.memberId', '=', 'later.memberId'),
     )
     .selectAll('card')
-    .where('cash.replacesSaleId', 'is not', null)
-    .where('cash.status', '<>', 'failed')
+    .where('later.replacesSaleId', 'is not', null)
+    .whereRef('card.id', '<>', 'later.id')
+    .where('later.status', 'in', ['paid', 'refunded'])
     .where('card.method', '=', 'card')
     .where('card.status', 'in', ['pending', 'paid'])
     .where('card.refundStatus', 'is', null);
 
-/** The cash Sale admitted the same people again, on tickets of its own. */
+/** The later Sale admitted the same people again, on tickets of its own. */
 const takeBackWalkUps = async (trx: Db, {venueId, id}: SaleKey) => {
   const tickets = await trx
     .updateTable('tickets')
@@ -57,7 +58,7 @@ export const undoReplacedCard = (services: Services, {venueId, id}: SaleKey) =>
       venue: await readVenue(trx, venueId),
       now,
       memberId: card.memberId,
-      reason: 'Paid in cash instead',
+      reason: 'Paid another way',
     });
     await takeBackWalkUps(trx, card);
   });

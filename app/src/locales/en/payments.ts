@@ -89,6 +89,6 @@ export const payments = {
     unsavedHint:
       'Do not charge again. Keep the app open, and it is saved when the connection returns.',
     carryOn: 'Carry on',
-    paidLate: 'The earlier card for {{amount}} is paid',
+    paidLate: 'The earlier card for {{amount}} went through',
   },
 };

@@ -17,7 +17,7 @@ type Props = {
   reader: Reader;
   onEnd: (ending: CardEnding) => void;
   onCash: () => void;
-  onClose: () => void;
+  onClose: (replaces?: string) => void;
   onChangeReader?: () => void;
 };
 
@@ -32,7 +32,7 @@ export const CardAttempt = ({
   const {t} = useTranslation();
   const amount = useFormat().money(sale.amountCents);
   const afterCancel = useRef<() => void>(null);
-  const {isAnswered, decision, decide, markReplaced} = useCardAttempt(
+  const {isAnswered, saved, decision, decide, markReplaced} = useCardAttempt(
     {...sale, readerId: reader.id},
     ending => {
       const isNews =
@@ -48,14 +48,18 @@ export const CardAttempt = ({
   };
   const isDecided = decision !== undefined;
 
-  if (isAnswered === false && decision === 'approve')
+  // The terminal has the money, so the door must not be led to charge again.
+  if (isAnswered === false && decision === 'approve' && saved)
     return (
       <CardStatus
         icon={WifiOff}
         tone="amber"
         title={t('payments.card.unsaved')}
         message={t('payments.card.unsavedHint')}>
-        <Button label={t('payments.card.carryOn')} onPress={onClose} />
+        <Button
+          label={t('payments.card.carryOn')}
+          onPress={() => onEnd({sale: {...saved, status: 'paid'}})}
+        />
       </CardStatus>
     );
 
@@ -82,7 +86,7 @@ export const CardAttempt = ({
         <Button
           variant="outlined"
           label={t('common.cancel')}
-          onPress={onClose}
+          onPress={() => onClose(sale.localId)}
         />
       </CardStatus>
     );

@@ -20,7 +20,8 @@ export type CardPaymentProps = {
   /** `replaces` names a card whose result is not known. */
   onCash: (card: {replaces: string | null}) => void;
   onPriceChanged: () => void;
-  onClose: () => void;
+  /** With such a card's id, which the next payment of this charge must replace. */
+  onClose: (replaces?: string) => void;
 };
 
 type Props = CardPaymentProps & {options: PaymentOptions};

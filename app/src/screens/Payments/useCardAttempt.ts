@@ -1,4 +1,4 @@
-import type {NewCardSale} from '@ropeline/core/contract/cardSales';
+import type {CardSale, NewCardSale} from '@ropeline/core/contract/cardSales';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -17,6 +17,7 @@ export const useCardAttempt = (
   const {t} = useTranslation();
   const format = useFormat();
   const [isAnswered, setAnswered] = useState<boolean>();
+  const [saved, setSaved] = useState<CardSale>();
   const [decision, setDecision] = useState<CardDecision>();
   const card = useRef<ReturnType<typeof followCard>>(null);
   const isReplaced = useRef(false);
@@ -33,7 +34,10 @@ export const useCardAttempt = (
     };
 
     let isShown = true;
-    const followed = followCard(request, setAnswered);
+    const followed = followCard(request, answer => {
+      setAnswered(answer !== null);
+      if (answer) setSaved(answer);
+    });
     card.current = followed;
     void followed.ending.then(ending =>
       isShown ? end(ending) : reportLate(ending),
@@ -48,6 +52,7 @@ export const useCardAttempt = (
   return {
     /** Undefined until the first call has ended. */
     isAnswered,
+    saved,
     decision,
     decide: (made: CardDecision) => {
       setDecision(earlier => earlier ?? made);
