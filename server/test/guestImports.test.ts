@@ -54,6 +54,9 @@ const SHAPES = {
     asFile(
       `\ufeff${csv(TABLE, {delimiter: '|', quotes: true, newline: '\r'})}`,
     ),
+  'quoted cells with Windows line ends': () => ({
+    text: csv(TABLE, {quotes: true}) + '\r\n',
+  }),
   'columns in another order': () => ({
     text: csv(TABLE.map(row => row.toReversed())),
   }),
@@ -109,6 +112,7 @@ test('each duplicate, bad row and banned guest is pointed out', async () => {
     ['Unsure', '', 1, 'maybe'],
     ['N'.repeat(2000)],
     ['Trouble', '646 555 0199'],
+    ['Late arrivals:'],
     ['Total', '', 12],
   ]);
 
@@ -180,6 +184,7 @@ test.for([
     'Row 2 opens a quotation mark',
     () => ({text: 'Name,Note\nAda,"Booth\nBo,'}),
   ],
+  ['Row 2 is too long', () => ({text: `Name,Note\n${'a,'.repeat(200_000)}`})],
   ['no rows', () => ({text: 'Name,Phone\n,\n'})],
   ['no rows', () => asFile('')],
 ])('a list is refused: %s', async ([words, source]) => {

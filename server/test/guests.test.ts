@@ -135,7 +135,8 @@ test('a resent party is added once, and a removed one leaves the list and its to
   const club = await openVenue(server);
   const id = randomUUID();
   await Promise.all(range(3).map(() => add(club.owner, 'Ada', {id})));
-  expect(await names(club.owner)).toEqual(['Ada']);
+  await add(club.owner, 'Ada King', {id});
+  expect(await names(club.owner)).toEqual(['Ada King']);
 
   await club.owner.delete(`/guest-list/${id}`);
   expect(await names(club.owner)).toEqual([]);

@@ -137,6 +137,7 @@ test('codes keep their letter case, and doubtful rows stay out', async () => {
 test.for([
   ['an exponent', () => 'Barcode,Billing name\n9.87654E+22,Ada'],
   ['a decimal comma', () => 'Barcode;Billing name\n9,87654E+22;Ada'],
+  ['groups of thousands', () => 'Barcode\n"987,654,321,098"'],
   ['zeros', () => 'Barcode\n98765432109876500000000'],
   [
     'a number cell',

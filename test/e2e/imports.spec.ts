@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
 import {workbook} from '../support/imports';
-import {scan, send} from '../support/operations';
 import {addEntry, addEvent} from '../support/rows';
 import {SATURDAY} from '../support/times';
+import {scanByTyping} from './steps/door';
 import {
   answer,
   button,
@@ -102,8 +102,7 @@ test('barcodes sold elsewhere scan at the door, unless refunded or rounded', asy
   await button(page, 'Import 2 tickets').click();
   await expect(text(page, '2 tickets imported')).toBeVisible();
 
-  expect(await send(club.owner, scan(valid), scan(refunded))).toMatchObject([
-    {status: 'applied'},
-    {reason: 'refunded'},
-  ]);
+  await page.goto('/app/door/scan');
+  await scanByTyping(page, valid);
+  await scanByTyping(page, refunded, 'Refunded');
 });

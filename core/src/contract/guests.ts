@@ -52,7 +52,7 @@ const entryChanges = entryFields.partial();
 export type EntryChanges = z.infer<typeof entryChanges>;
 
 const newEntry = entryChanges.extend({
-  id: id.optional().describe('Sending the same id again adds nothing.'),
+  id: id.optional().describe('Sending the same id again edits that entry.'),
   name,
 });
 export type NewEntry = z.infer<typeof newEntry>;

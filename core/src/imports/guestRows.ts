@@ -17,7 +17,7 @@ const PLUS_ONES_IN_NAME = /^(.*?)(?: ?\+ ?(\d{1,3}))?$/;
 const partySizeOf = (size: string, plusOnes: string) => {
   const cell = isBlank(size) ? plusOnes : size;
   if (isBlank(cell)) return 1;
-  const [, plus, count] = COUNT.exec(cell.trim()) ?? [];
+  const [, plus, count] = COUNT.exec(cell.normalize('NFKC').trim()) ?? [];
   return Number(count) + (plus || isBlank(size) ? 1 : 0);
 };
 

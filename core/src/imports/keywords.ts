@@ -2,7 +2,7 @@ import {deburr} from 'es-toolkit';
 
 /** "Party_Size" and "party size" are the same keyword. */
 export const keywordOf = (text: string) =>
-  deburr(text.toLowerCase())
+  deburr(text.normalize('NFKC').toLowerCase())
     .replace(/\+/g, 'plus')
     .replace(/[^\p{L}\p{N}\p{So}]/gu, '');
 

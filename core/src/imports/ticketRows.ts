@@ -13,6 +13,7 @@ const REFUNDED = {
     sold, free, comp, ok, checked in, not checked in, scanned, used, unused, bezahlt`),
 };
 const SCIENTIFIC = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
+const FORMATTED = /^\d{1,3}(?:[.,\u00a0\u202f]\d{3}){2,}$|^\d+[.,]00?$/;
 const SPREADSHEET_DIGITS = 15;
 const ZEROS_BEYOND_CHANCE = 6;
 
@@ -60,7 +61,9 @@ export const readTicketRows = (rows: TypedRow[], country: string) => {
       ...verdictOf({
         no_code: isBlank(code),
         rounded_code:
-          SCIENTIFIC.test(code) || (isZeroFilled && digitsAtRisk(code) !== ''),
+          SCIENTIFIC.test(code) ||
+          FORMATTED.test(code) ||
+          (isZeroFilled && digitsAtRisk(code) !== ''),
         code: !codeField.safeParse(code).success,
         name: !optionalName.safeParse(name).success,
         status: refunds.includes(null),

@@ -10,7 +10,7 @@ import {assertWithinAllowance, creditedPromoter} from '../promoters/allowance';
 import {ownPromoterId} from '../promoters/terms';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
-import {claimHeads} from './addEntries';
+import {claimHeads} from './insertEntries';
 import {findEntry, readEntry} from './readEntries';
 
 const hasArrived = (consequence: string) =>

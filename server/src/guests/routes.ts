@@ -3,7 +3,7 @@ import {nightOf} from '@ropeline/core/nights';
 import {ok} from '../http/serve';
 import {ownPromoterId} from '../promoters/terms';
 import type {Feature} from '../services';
-import {addEntry} from './addEntries';
+import {addEntry} from './addEntry';
 import {editEntry, removeEntry} from './editEntry';
 import {listEntries, readEntry} from './readEntries';
 import {guestSnapshot} from './snapshot';

@@ -9,7 +9,7 @@ import {
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
-import {addEntries} from '../guests/addEntries';
+import {insertEntries} from '../guests/insertEntries';
 import {visibleTo} from '../guests/readEntries';
 import {creditedPromoter} from '../promoters/allowance';
 import type {Services} from '../services';
@@ -77,7 +77,7 @@ export const saveGuests = async (
         compUntil,
         note,
       }));
-    await addEntries(trx, actor, batch, parties);
+    await insertEntries(trx, actor, batch, parties);
     return rows;
   });
 };

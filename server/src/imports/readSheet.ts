@@ -15,19 +15,22 @@ import {readText} from './readText';
 import {tooLarge, unreadable} from './refusals';
 import {forEachRow} from './splitRows';
 
+const TOTAL = /^(?:grand |sub)?totals?:?$/i;
+
 /** Nothing is kept: the app sends the rows back in batches, to preview and then to save. */
 export const readSheet = async (
   kind: ImportKind,
   source: ImportSource,
   country: string,
 ): Promise<ImportSheet> => {
-  const text = (await readText(source)).replace(/\r\n?/g, '\n');
+  const text = await readText(source);
   const {isTexted, delimiter, header, titles, columns} = findLayout(kind, text);
 
   const rows: ImportSheet['rows'] = [];
   await forEachRow(text, isTexted ? null : delimiter, (line, cells) => {
     // Exports that were joined together repeat their titles.
     if (header && (line <= header.line || isEqual(cells, header.cells))) return;
+    if (TOTAL.test(cells[0] ?? '')) return;
     if (rows.length === MAX_IMPORT_ROWS)
       throw tooLarge('That list has more than 50,000 rows.');
     rows.push({

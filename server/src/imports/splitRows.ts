@@ -9,6 +9,7 @@ const SLICE_LENGTH = 8 * 1024;
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROWS = 30;
 const MAX_COLUMNS = 200;
+const MAX_ROW_LENGTH = MAX_COLUMNS * MAX_CELL_LENGTH;
 
 // Phones wrap a copied number in direction marks that nobody can see.
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
@@ -24,28 +25,20 @@ const cleanCells = (cells: string[]) =>
   );
 
 /** Without a delimiter, each line is one cell and quotation marks mean nothing. */
-const dialect = (delimiter: string | null) =>
+const dialect = (text: string, delimiter: string | null) =>
   ({
-    newline: '\n',
+    newline: text.includes('\n') ? '\n' : '\r',
     ...(delimiter ? {delimiter} : {delimiter: '\0', fastMode: true}),
   }) as const;
 
 /** The first rows that are not empty. */
 export const sampleRows = (text: string, delimiter: string) =>
   Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
-    ...dialect(delimiter),
+    ...dialect(text, delimiter),
     preview: SAMPLE_ROWS,
   })
     .data.map((cells, index) => ({line: index + 1, cells: cleanCells(cells)}))
     .filter(row => row.cells.length > 0);
-
-/** Other requests get their turn between slices. */
-async function* slicesOf(text: string) {
-  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
-    await setImmediate();
-    yield text.slice(start, start + SLICE_LENGTH);
-  }
-}
 
 /** Skips empty rows, and stops at the first error that `visit` throws. */
 export const forEachRow = (
@@ -53,17 +46,31 @@ export const forEachRow = (
   delimiter: string | null,
   visit: (line: number, cells: string[]) => void,
 ) => {
-  const slices = Readable.from(slicesOf(text));
   let line = 0;
+  let rowStart = 0;
+  // Other requests get their turn between slices.
+  async function* inSlices() {
+    for (let start = 0; start < text.length; start += SLICE_LENGTH) {
+      await setImmediate();
+      if (start - rowStart > MAX_ROW_LENGTH)
+        throw unreadable(
+          `Row ${line + 1} is too long. Look for a quotation mark that does not close.`,
+        );
+      yield text.slice(start, start + SLICE_LENGTH);
+    }
+  }
+
+  const slices = Readable.from(inSlices());
   return new Promise((complete, error) =>
     Papa.parse<string[]>(slices, {
-      ...dialect(delimiter),
+      ...dialect(text, delimiter),
       complete,
       error,
-      step: ({data, errors}) => {
+      step: ({data, errors, meta}) => {
         line += 1;
+        rowStart = meta.cursor;
         // It would swallow the rows below it.
-        if (errors.length > 0 && data.some(cell => cell.includes('\n')))
+        if (errors.length > 0 && data.some(cell => /[\r\n]./.test(cell)))
           throw unreadable(
             `Row ${line} opens a quotation mark that does not close. Remove it and try again.`,
           );

@@ -79,7 +79,7 @@ export const imports = {
   rounded: {
     title: 'A spreadsheet rounded the barcodes',
     message:
-      'Their last digits are lost, so they would not scan. Download the export again, and import it without opening it first.',
+      'They no longer match the tickets, so they would not scan. Download the export again, and import it without opening it first.',
   },
   columns: {
     title: 'Columns',
@@ -125,7 +125,7 @@ export const imports = {
     note: 'The note is too long, or has a character that can’t be saved.',
     no_code: 'It has no barcode.',
     code: 'The barcode is too long, or has a character that can’t be saved.',
-    rounded_code: 'A spreadsheet rounded this barcode.',
+    rounded_code: 'A spreadsheet rounded or reformatted this barcode.',
     own_code: 'This ticket was sold in Ropeline, and already scans.',
     status: '“{{status}}” doesn’t say whether the ticket is still valid.',
   },

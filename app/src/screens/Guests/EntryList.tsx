@@ -7,8 +7,12 @@ import {promoterMayChange} from '@ropeline/core/promoters';
 import FileUp from 'lucide-react-native/icons/file-up';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGuestEntriesInfiniteQuery} from '../../api/guests';
+import {
+  useGuestEntriesInfiniteQuery,
+  useGuestSnapshotQuery,
+} from '../../api/guests';
 import {EmptyState} from '../../components/EmptyState';
+import {NightPicker} from '../../components/NightPicker';
 import {NoMatches} from '../../components/NoMatches';
 import {PagedList} from '../../components/PagedList';
 import {SearchField} from '../../components/SearchField';
@@ -19,8 +23,9 @@ import {EntryRow} from './EntryRow';
 
 type Props = {
   night: string;
-  /** Scrolls away with the rows. */
-  header: ReactNode;
+  onPickNight: (night: string) => void;
+  snapshot: ReactNode;
+  allowance: ReactNode;
   selectedId?: string;
   /** Both are left out when the list cannot be changed. */
   onOpen?: (entry: GuestEntry) => void;
@@ -29,7 +34,9 @@ type Props = {
 
 export const EntryList = ({
   night,
-  header,
+  onPickNight,
+  snapshot,
+  allowance,
   selectedId,
   onOpen,
   onImport,
@@ -40,6 +47,8 @@ export const EntryList = ({
   const [show, setShow] = useState<ListFilter>('all');
   const q = useDebounced(search.trim());
   const entries = useGuestEntriesInfiniteQuery({query: {night, q, show}});
+  const {currentData: totals} = useGuestSnapshotQuery({query: {night}});
+  const isBlank = totals?.parties === 0 && search === '' && show === 'all';
 
   const empty = q ? (
     <NoMatches />
@@ -71,23 +80,35 @@ export const EntryList = ({
       empty={empty}
       header={
         <>
-          {header}
-          <SearchField
-            label={t('guests.search')}
-            value={search}
-            onChange={setSearch}
-          />
-          <Segments
-            label={t('guests.filters.label')}
-            options={LIST_FILTERS.filter(
-              value => isVenueStaff || value !== 'allTime',
-            ).map(value => ({
-              value,
-              label: t(`guests.filters.${value}`),
-            }))}
-            value={show}
-            onChange={setShow}
-          />
+          <NightPicker night={night} onChange={onPickNight} />
+          {/* Matches have to fit above a phone's keyboard. */}
+          {search === '' && (
+            <>
+              {!isBlank && snapshot}
+              {allowance}
+            </>
+          )}
+          {!isBlank && (
+            <>
+              {' '}
+              <SearchField
+                label={t('guests.search')}
+                value={search}
+                onChange={setSearch}
+              />
+              <Segments
+                label={t('guests.filters.label')}
+                options={LIST_FILTERS.filter(
+                  value => isVenueStaff || value !== 'allTime',
+                ).map(value => ({
+                  value,
+                  label: t(`guests.filters.${value}`),
+                }))}
+                value={show}
+                onChange={setShow}
+              />
+            </>
+          )}
         </>
       }
       renderItem={entry => (

@@ -19,7 +19,7 @@ import {useCan, useVenue} from '../../store/hooks';
 import {useLayout} from '../../utils/useLayout';
 import {AllowanceCard} from '../Promoters/AllowanceCard';
 import {useAllowance} from '../Promoters/useAllowance';
-import {EntryCard} from './EntryCard';
+import {EntryPane} from './EntryPane';
 import {EntryList} from './EntryList';
 import {ListSnapshot} from './ListSnapshot';
 
@@ -36,29 +36,31 @@ export const NightListScreen = () => {
   const isPromoter = useCan('promoters.own');
 
   const confirmDiscard = useConfirmDiscard();
-  const card = useRef<Submission>(null);
+  const pane = useRef<Submission>(null);
   const [editing, setEditing] = useState<{key: number; entry?: GuestEntry}>({
     key: 0,
   });
-  const startCard = (entry?: GuestEntry) =>
+  const showInPane = (entry?: GuestEntry) =>
     setEditing(({key}) => ({key: key + 1, entry}));
-  const mayLeaveCard = async () => !card.current?.unsaved || confirmDiscard();
+  const mayLeavePane = async () => !pane.current?.unsaved || confirmDiscard();
 
   const open = async (entry?: GuestEntry) => {
     if (!split) go.to('GuestEditor', {id: entry?.id, night});
-    else if (await mayLeaveCard()) startCard(entry);
+    else if (await mayLeavePane()) showInPane(entry);
   };
   const pickNight = async (picked: string) => {
-    if (!(await mayLeaveCard())) return;
+    if (!(await mayLeavePane())) return;
     setNight(picked);
-    startCard();
+    showInPane();
   };
   const openImport = () => go.to('GuestImport', {night});
 
+  const snapshot = <ListSnapshot night={night} />;
+  const allowanceCard = allowance && <AllowanceCard allowance={allowance} />;
   const figures = (
     <>
-      <ListSnapshot night={night} />
-      {allowance && <AllowanceCard allowance={allowance} />}
+      {snapshot}
+      {allowanceCard}
     </>
   );
 
@@ -89,7 +91,7 @@ export const NightListScreen = () => {
             <IconButton
               icon={DoorOpen}
               label={t('guests.openDoor')}
-              onPress={() => go.to('Door')}
+              onPress={() => go.to('Door', {tab: 'guests'})}
             />
           )}
         </>
@@ -102,30 +104,28 @@ export const NightListScreen = () => {
         list={
           <EntryList
             night={night}
-            header={
-              <>
-                <NightPicker night={night} onChange={pickNight} />
-                {!split && figures}
-              </>
-            }
+            onPickNight={pickNight}
+            snapshot={!split && snapshot}
+            allowance={!split && allowanceCard}
             selectedId={split ? editing.entry?.id : undefined}
             {...(mayEdit && {onOpen: open, onImport: openImport})}
           />
         }
+        scroll={!mayEdit}
         detail={
-          <>
-            {figures}
-            {mayEdit && (
-              <EntryCard
-                key={`${night} ${editing.key}`}
-                ref={card}
-                entry={editing.entry}
-                night={night}
-                onDone={startCard}
-                onClose={open}
-              />
-            )}
-          </>
+          mayEdit ? (
+            <EntryPane
+              key={`${night} ${editing.key}`}
+              ref={pane}
+              header={figures}
+              entry={editing.entry}
+              night={night}
+              onDone={showInPane}
+              onClose={open}
+            />
+          ) : (
+            figures
+          )
         }
       />
     </Screen>

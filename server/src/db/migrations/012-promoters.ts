@@ -34,5 +34,7 @@ end $$;
 create trigger credit before insert on check_ins for each row
   when (new.source = 'guest_list') execute function credit_promoter();
 
+create index on guest_entries (promoter_member_id, night, search_text, id)
+  where promoter_member_id is not null;
 create index on tickets (event_id, promoter_member_id) where promoter_member_id is not null;
 `;

@@ -1,16 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import type {EntryFields, NewEntry} from '@ropeline/core/contract/guests';
-import {nightOf} from '@ropeline/core/nights';
+import type {EntryFields} from '@ropeline/core/contract/guests';
 import {headsOf, type Heads} from '@ropeline/core/promoters';
 import type {Actor} from '../accounts/authorize';
 import {recordActivity} from '../activity/recordActivity';
-import {matchCustomers, readPhone} from '../customers/matchCustomers';
+import {matchCustomers} from '../customers/matchCustomers';
 import {insertRows} from '../db/bulk';
 import type {Db} from '../db/database';
 import {assertWithinAllowance, creditedPromoter} from '../promoters/allowance';
-import type {Services} from '../services';
-import {changeVenue} from '../venues/lock';
-import {readEntry} from './readEntries';
 
 type List = {night: string | null; promoterMemberId?: string | null};
 type Party = Omit<EntryFields, keyof List | 'allTime'> & {id?: string};
@@ -32,7 +28,7 @@ export const claimHeads = async (
 };
 
 /** Call it under the venue lock. */
-export const addEntries = async (
+export const insertEntries = async (
   trx: Db,
   actor: Actor,
   list: List,
@@ -58,44 +54,4 @@ export const addEntries = async (
       createdAt: actor.now,
     })),
   ).execute(trx);
-};
-
-export const addEntry = async (
-  services: Services,
-  actor: Actor,
-  {
-    id = randomUUID(),
-    night = nightOf(actor.now, actor.venue),
-    allTime,
-    promoterMemberId,
-    ...fields
-  }: NewEntry,
-) => {
-  const phone = readPhone(fields.phone, actor.venue.country);
-  await changeVenue(services, actor.venue.id, async trx => {
-    const isResent = await trx
-      .selectFrom('guestEntries')
-      .select('id')
-      .where('venueId', '=', actor.venue.id)
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (isResent) return;
-    await addEntries(
-      trx,
-      actor,
-      {night: allTime ? null : night, promoterMemberId},
-      [
-        {
-          partySize: 1,
-          comp: false,
-          compUntil: null,
-          note: '',
-          ...fields,
-          id,
-          phone,
-        },
-      ],
-    );
-  });
-  return readEntry(services.db, actor, id, night);
 };

@@ -1,0 +1,62 @@
+import X from 'lucide-react-native/icons/x';
+import {useImperativeHandle, type ReactNode, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import type {Submission} from '../../components/form/useSchemaForm';
+import {IconButton} from '../../components/IconButton';
+import {themedStyles} from '../../constants/palette';
+import {GUTTER} from '../../constants/theme';
+import {EntryFields} from './EntryFields';
+import {useEntryForm, type EntryFormProps} from './useEntryForm';
+
+type Props = EntryFormProps & {
+  ref: Ref<Submission>;
+  header: ReactNode;
+  onClose: () => void;
+};
+
+/** The editor beside the list on a wide screen. Its button stays in view. */
+export const EntryPane = ({ref, header, onClose, ...props}: Props) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {form, title, submitLabel} = useEntryForm(props);
+  useImperativeHandle(ref, () => form);
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {header}
+        <Card
+          title={title}
+          action={
+            props.entry && (
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            )
+          }>
+          <EntryFields {...props} form={form} />
+        </Card>
+      </ScrollView>
+      <View style={styles.footer}>
+        <SubmitButton form={form} label={submitLabel} />
+      </View>
+    </>
+  );
+};
+
+const useStyles = themedStyles(palette => ({
+  content: {gap: 20, padding: GUTTER},
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.page,
+  },
+}));
