@@ -34,6 +34,8 @@ const NEVER_REACHED: Record<string, string[]> = {
   axios: ['ReadableStream'],
   // The `list` and `relativetime` formats, and a text direction inside a `try`.
   i18next: ['Intl.ListFormat', 'Intl.RelativeTimeFormat', 'Intl.Locale'],
+  // Drawing on a canvas; the app draws its QR codes as SVG.
+  qrcode: ['document'],
   // These first ask whether it exists, or whether they are in a browser.
   'react-hook-form': ['HTMLElement', 'HTMLFormElement', 'crypto.randomUUID'],
   'react-native': ['document'],
