@@ -1,4 +1,5 @@
 import {openVenue, PASSWORD} from '../support/venue';
+import {setPasswordFromMail} from './steps/accounts';
 import {
   answer,
   button,
@@ -15,14 +16,6 @@ import {
   waitUntilInstalled,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
-
-const setPasswordFromMail = async (page, server, email, password) => {
-  await page.goto((await server.mailbox.take(email)).link);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Set password').click();
-  await expect(field(page, 'Password')).toBeHidden();
-  await page.goto('/app/');
-};
 
 test('a new user signs up, creates a venue, and signs out', async ({
   page,
