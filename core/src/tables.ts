@@ -1,4 +1,4 @@
-export const MAX_RUN = 200;
+const MAX_RUN = 200;
 
 type Placed = {section: string; label: string};
 
