@@ -104,5 +104,5 @@ test('barcodes sold elsewhere scan at the door, unless refunded or rounded', asy
 
   await page.goto('/app/door/scan');
   await scanByTyping(page, valid);
-  await scanByTyping(page, refunded, 'Refunded');
+  await scanByTyping(page, refunded, 'Ticket was refunded');
 });

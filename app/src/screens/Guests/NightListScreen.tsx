@@ -10,7 +10,6 @@ import {useConfirmDiscard} from '../../components/form/useLeaveGuard';
 import type {Submission} from '../../components/form/useSchemaForm';
 import {IconButton} from '../../components/IconButton';
 import {ListDetail} from '../../components/ListDetail';
-import {NightPicker} from '../../components/NightPicker';
 import {Screen} from '../../components/Screen';
 import {useGo} from '../../navigation/useGo';
 import {useNightParam} from '../../navigation/useNightParam';
