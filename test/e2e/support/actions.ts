@@ -47,9 +47,9 @@ export const enterPassword = async (page, email, password = PASSWORD) => {
 };
 
 /** Takes `club.owner` or a hired member, and ends at their home or at `path`. */
-export const signIn = async (page, {user, venue}, path?) => {
+export const signIn = async (page, {user, venue, password}, path?) => {
   await page.goto('/app/');
-  await enterPassword(page, user.email);
+  await enterPassword(page, user.email, password);
   await page.getByRole('button', {name: venue.name}).click();
   await expect(page).not.toHaveURL(/\/venues$/);
   if (path) await page.goto(`/app/${path}`);
@@ -72,10 +72,15 @@ export const waitUntilInstalled = page =>
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
 
-export const expectAccessible = async page => {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
-  const findings = violations
+export const accessibilityFindings = async page => {
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .analyze();
+  return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
-  expect(findings).toEqual([]);
 };
+
+export const expectAccessible = async page =>
+  expect(await accessibilityFindings(page)).toEqual([]);

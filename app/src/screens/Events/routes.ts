@@ -12,32 +12,30 @@ export type EventsParams = {
   Ticket: {id: string};
 };
 
-const permission = 'events.manage';
-
 export const eventsScreens: AreaScreens<EventsParams> = {
   Events: {
     component: EventsScreen,
     path: 'events',
     title: 'events.title',
-    permission,
+    permission: 'events.manage',
     listed: {in: 'tabs', icon: CalendarDays, order: 20},
   },
   EventEditor: {
     component: EventEditorScreen,
     path: 'events/editor',
     title: 'events.editor.title',
-    permission,
+    permission: 'events.manage',
   },
   TicketSales: {
     component: TicketSalesScreen,
     path: 'events/:id',
     title: 'events.sales.title',
-    permission,
+    permission: 'events.manage',
   },
   Ticket: {
     component: TicketScreen,
     path: 'events/tickets/:id',
     title: 'tickets.title',
-    permission,
+    permission: 'events.manage',
   },
 };

@@ -1,0 +1,60 @@
+import {scanResult, searchDoor, typeCode} from '../e2e/steps/door';
+import {button, text} from '../e2e/support/actions';
+import {inTurn, openRow, press} from './moves';
+
+const scan = codeOf => async (page, venue) => {
+  await typeCode(page, codeOf(venue));
+  await scanResult(page).waitFor();
+};
+
+const find =
+  row =>
+  (page, {rows}) =>
+    searchDoor(page, rows[row].name);
+
+const checkIn =
+  row =>
+  (page, {rows}) =>
+    button(page, `Check in ${rows[row].name}`).first().click();
+
+const openCharge = inTurn(
+  press(/^Charge cover/),
+  press('Increase Men'),
+  press('Increase Women'),
+);
+
+const countOffline = inTurn(
+  page => page.context().setOffline(true),
+  press('Add a woman'),
+  page => text(page, /^Offline – /).waitFor(),
+);
+
+export const doorScreens = [
+  {
+    screen: 'Door',
+    path: 'door/scan',
+    states: {
+      green: scan(({unusedCodes}) => unusedCodes.pop()),
+      amber: scan(({usedCode}) => usedCode),
+      red: scan(() => 'NOT A TICKET'),
+      search: inTurn(press('Find a guest'), find('ticket')),
+    },
+  },
+  {screen: 'Door', path: 'door/guests'},
+  {
+    screen: 'Door',
+    path: 'door/reservations',
+    states: {party: openRow('reservation'), arrival: checkIn('reservation')},
+  },
+  {
+    screen: 'Door',
+    path: 'door/ga',
+    states: {
+      charge: openCharge,
+      'walk-up': press('Walk-up ticket'),
+      paid: inTurn(openCharge, press('Cash')),
+      offline: countOffline,
+      'offline-sheet': inTurn(countOffline, press(/^Offline – /)),
+    },
+  },
+];

@@ -1,0 +1,108 @@
+import {can, ROLES} from '@ropeline/core/permissions';
+import {kebabCase} from 'es-toolkit';
+import {signIn} from '../e2e/support/actions';
+import {addressOf, memberScreens, signedOutScreens} from './catalogue';
+import {declaredScreens} from './declaredScreens';
+import {startTour} from './tour';
+
+const TALLEST = 2400;
+
+/** How far the topmost sheet, or else the screen, can scroll. */
+const hiddenHeight = () => {
+  const top = [...document.querySelectorAll('[role=dialog]')].at(-1);
+  return Math.max(
+    0,
+    ...[...(top ?? document).querySelectorAll('div')]
+      .filter(box => /auto|scroll/.test(getComputedStyle(box).overflowY))
+      .map(box => box.scrollHeight - box.clientHeight),
+  );
+};
+
+/** The app scrolls inside its window, so the window grows to show it all. */
+const shootWhole = async (page, tour, path) => {
+  const window = page.viewportSize();
+  const hidden = await page.evaluate(hiddenHeight);
+  if (hidden > 0) {
+    const height = Math.min(window.height + hidden, TALLEST);
+    await page.setViewportSize({...window, height});
+    await tour.settle();
+  }
+  await page.screenshot({path});
+  await page.setViewportSize(window);
+};
+
+const shotsOf = (entries, venue) =>
+  entries.flatMap(({path, states}) => {
+    const address = addressOf(path, venue);
+    // A new venue has no rows to open a sheet on.
+    const moves = Object.entries({'': null, ...(venue.rows.event && states)});
+    return address
+      ? moves.map(([state, move]) => ({
+          name: kebabCase(`${path} ${state}`),
+          address,
+          move,
+        }))
+      : [];
+  });
+
+const firstRoleFor = ({screen}) => {
+  const {permission} = declaredScreens.find(({name}) => name === screen);
+  return ROLES.find(role => !permission || can(role, permission));
+};
+
+/** What these roles see is not what an owner sees. */
+const OWN_VIEWS = {
+  door: ['More'],
+  server: ['Reservations', 'Reservation'],
+  promoter: ['Guests'],
+};
+
+/** A venue's pictures, grouped by who signs in for them. */
+export const sittingsOf = venue => [
+  {shots: shotsOf(signedOutScreens, venue)},
+  ...ROLES.filter(role => venue.logins[role].user).map(role => ({
+    login: venue.logins[role],
+    shots: [
+      ...shotsOf(
+        memberScreens.filter(entry => firstRoleFor(entry) === role),
+        venue,
+      ),
+      ...shotsOf(
+        memberScreens.filter(({screen}) => OWN_VIEWS[role]?.includes(screen)),
+        venue,
+      )
+        .filter(({move}) => !move)
+        .map(shot => ({...shot, name: `${shot.name}-as-${role}`})),
+    ],
+  })),
+];
+
+/** Signs in, and returns the function that takes one picture. */
+export const startSitting = async (page, venue, login) => {
+  const tour = startTour(page);
+  await (login ? signIn(page, login) : page.goto('/app/'));
+  await page.getByRole('main').waitFor();
+
+  return async ({address, move}, path) => {
+    if (!(await page.evaluate(() => navigator.onLine))) {
+      await page.context().setOffline(false);
+      await page.reload();
+      await page.getByRole('main').waitFor();
+    }
+    await tour.open(address);
+    if (move) {
+      await move(page, venue);
+      await tour.settle();
+    }
+    await shootWhole(page, tour, path);
+  };
+};
+
+export const photographPage = async (page, {url, html, move}, path) => {
+  // A blank page first, so that no earlier page's policy applies to a mail.
+  await page.goto(url ?? 'about:blank');
+  if (html) await page.setContent(html);
+  await move?.(page);
+  await page.waitForLoadState();
+  await page.screenshot({path, fullPage: true});
+};
