@@ -8,6 +8,7 @@ type Props = Omit<OverlayProps, 'footer'> & {
   form: Submission;
   submitLabel: string;
   danger?: boolean;
+  onClose: () => void;
 };
 
 export const FormSheet = ({
