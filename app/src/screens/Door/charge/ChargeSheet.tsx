@@ -1,7 +1,6 @@
 import type {DoorSale} from '@ropeline/core/contract/doorRows';
 import type {SaleItem} from '@ropeline/core/contract/operations';
 import {quoteRefusal, quoteSale} from '@ropeline/core/door/quotes';
-import {noop} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -56,7 +55,7 @@ export const ChargeSheet = ({
   if (till.card) {
     // Only the card's own buttons end it, so that a stray tap cancels nothing.
     return (
-      <Sheet {...sheet} onClose={noop}>
+      <Sheet title={title} subtitle={subtitle}>
         <CardPayment {...till.card} />
       </Sheet>
     );

@@ -69,7 +69,7 @@ export const useTill = (
     takeCard: () => setOnCard(bill),
     /** The props of `CardPayment`, while a card is being taken. */
     card: onCard && {
-      sale: {...onCard, localId: attempt.localId},
+      sale: {...onCard, ...attempt},
       onPaid: finish,
       onCash: ({replaces}: Pick<Attempt, 'replaces'>) =>
         cash.run({...onCard, ...leaveCard(replaces)}),
@@ -77,7 +77,7 @@ export const useTill = (
         leaveCard();
         door.syncNow();
       },
-      onClose: () => leaveCard(),
+      onClose: leaveCard,
     },
   };
 };

@@ -2,7 +2,7 @@ import type {Gender} from '@ropeline/core/contract/enums';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Inline} from '../../../components/Inline';
 import {Text} from '../../../components/Text';
@@ -18,14 +18,28 @@ type Props = {
   onCount: (delta: 1 | -1) => void;
 };
 
+const SHORT_SCREEN = 700;
+
 export const HeadCounter = ({gender, count, uncharged, onCount}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {accent} = usePalette();
-  const {rail} = useLayout();
+  const {split} = useLayout();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const toCharge = uncharged > 0 && t('door.ga.toCharge', {count: uncharged});
   const label = t(`door.genders.${gender}`);
-  // Three digits fill the card's width, and more must share it.
-  const fontSize = ((rail ? 128 : 64) * 3) / Math.max(3, String(count).length);
+  // Three digits fill the room, and more must share it.
+  const fullSize = isShort ? 44 : split ? 128 : 72;
+  const fontSize = (fullSize * 3) / Math.max(3, String(count).length);
+  const figure = (
+    <Text
+      variant="display"
+      figures
+      allowFontScaling={false}
+      style={{fontSize, lineHeight: fontSize * 1.1}}>
+      {count}
+    </Text>
+  );
 
   return (
     <View
@@ -33,9 +47,13 @@ export const HeadCounter = ({gender, count, uncharged, onCount}: Props) => {
       aria-label={t('common.labelled', {label, value: count})}
       style={styles.card}>
       <Inline spread gap={0} style={styles.top}>
-        <Text variant="subheading" maxFontSizeMultiplier={1.1}>
-          {label}
-        </Text>
+        {isShort ? (
+          figure
+        ) : (
+          <Text variant="label" tone="accent" figures style={styles.note}>
+            {toCharge}
+          </Text>
+        )}
         <IconButton
           icon={Minus}
           label={t(`door.ga.remove.${gender}`)}
@@ -43,29 +61,13 @@ export const HeadCounter = ({gender, count, uncharged, onCount}: Props) => {
           onPress={() => onCount(-1)}
         />
       </Inline>
-      <View style={styles.figure}>
-        <Text
-          variant="display"
-          figures
-          allowFontScaling={false}
-          style={{fontSize, lineHeight: fontSize * 1.1}}>
-          {count}
-        </Text>
-      </View>
+      {!isShort && <View style={styles.figure}>{figure}</View>}
       <Touchable
         aria-label={t(`door.ga.add.${gender}`)}
         onPress={() => onCount(1)}
         style={styles.add}>
-        <Plus size={56} strokeWidth={2.5} color={accent} />
-        {uncharged > 0 && (
-          <Text
-            variant="caption"
-            tone="accent"
-            figures
-            style={styles.uncharged}>
-            {t('door.ga.toCharge', {count: uncharged})}
-          </Text>
-        )}
+        <Plus size={isShort ? 40 : 56} strokeWidth={2.5} color={accent} />
+        <Text variant="heading">{label}</Text>
       </Touchable>
     </View>
   );
@@ -74,6 +76,7 @@ export const HeadCounter = ({gender, count, uncharged, onCount}: Props) => {
 const useStyles = themedStyles(palette => ({
   card: {
     flex: 1,
+    gap: 8,
     padding: 8,
     borderRadius: radius.card,
     backgroundColor: palette.card,
@@ -90,5 +93,5 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.accent,
     backgroundColor: palette.tint,
   },
-  uncharged: {position: 'absolute', bottom: 4},
+  note: {flex: 1},
 }));

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {themedStyles} from '../../../constants/palette';
 import {GUTTER, radius} from '../../../constants/theme';
 import {useLayout} from '../../../utils/useLayout';
@@ -7,14 +7,15 @@ import {TonightCard} from './TonightCard';
 
 type Props = {controls?: ReactNode; children: ReactNode};
 
-/** A tab's controls lie under the thumb on a phone, and beside it on a wide screen. */
+/** A tab's controls lie under the thumb, or beside it on a screen held sideways. */
 export const TabFrame = ({controls, children}: Props) => {
   const styles = useStyles();
-  const {split} = useLayout();
+  const {width, height} = useWindowDimensions();
+  const sideways = useLayout().split && width > height;
   return (
-    <View style={[styles.fill, split && styles.beside]}>
+    <View style={[styles.fill, sideways && styles.beside]}>
       <View style={styles.fill}>{children}</View>
-      {split ? (
+      {sideways ? (
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

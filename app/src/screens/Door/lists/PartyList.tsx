@@ -89,6 +89,8 @@ export const PartyList = ({
         )}
         ListHeaderComponent={searching || parties.length === 0 ? null : header}
         ListEmptyComponent={searching ? <NoMatches /> : empty}
+        // Each keystroke draws the rows anew, so only those in view.
+        drawDistance={searching ? 0 : undefined}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

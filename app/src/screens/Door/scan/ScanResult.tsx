@@ -100,7 +100,7 @@ const useStyles = themedStyles(palette => ({
   words: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 20,
+    gap: 16,
     padding: GUTTER,
   },
   buttons: {

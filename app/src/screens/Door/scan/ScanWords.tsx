@@ -61,7 +61,7 @@ export const ScanWords = ({outcome}: Props) => {
   return (
     <>
       <View style={[styles.badge, {backgroundColor: color}]}>
-        <Icon size={72} strokeWidth={2.5} color={fill} />
+        <Icon size={64} strokeWidth={2.5} color={fill} />
       </View>
       <Text
         variant="display"
@@ -100,8 +100,8 @@ export const ScanWords = ({outcome}: Props) => {
 
 const styles = StyleSheet.create({
   badge: {
-    width: 128,
-    height: 128,
+    width: 104,
+    height: 104,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
