@@ -1,8 +1,11 @@
+import {hash} from '@node-rs/argon2';
 import {DAY_MS, MINUTE_MS} from '@ropeline/core/nights';
+import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {apiClient} from '../../test/support/apiClient';
 import {startTestServer} from '../../test/support/testServer';
 import {addUser, PASSWORD} from '../../test/support/venue';
+import {replacePassword} from '../src/accounts/profile';
 import {useServer} from './useServer';
 
 const server = useServer({logLevel: 'silent'});
@@ -11,6 +14,12 @@ const submit = (link, password) =>
   fetch(link, {method: 'POST', body: new URLSearchParams({password})});
 const signIn = (email, password, on = server) =>
   on.nobody.call('POST', '/auth/sign-in', {email, password});
+const waitingFor = async trx =>
+  (
+    await sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`.execute(
+      trx,
+    )
+  ).rows.length;
 const resetLink = async email => {
   await server.nobody.post('/auth/reset', {email});
   return (await server.mailbox.take(email)).link;
@@ -77,6 +86,22 @@ test('a reset signs out every device and ends the other links', async () => {
   expect((await signIn(phone.user.email, 'another long password')).status).toBe(
     200,
   );
+});
+
+test('a sign-in that is under way does not outlive a reset', async () => {
+  const {user} = await addUser(server);
+  const passwordHash = await hash('another long password');
+  const {signingIn} = await server.db.transaction().execute(async trx => {
+    await replacePassword(trx, user, passwordHash);
+    const signingIn = signIn(user.email, PASSWORD);
+    // It has either been answered, or waits for this transaction.
+    await Promise.race([
+      signingIn,
+      expect.poll(() => waitingFor(trx), {timeout: 10_000}).toBe(1),
+    ]);
+    return {signingIn};
+  });
+  expect((await signingIn).status).toBe(401);
 });
 
 test('answers do not reveal which addresses have accounts', async () => {

@@ -9,6 +9,13 @@ import {newToken} from './tokens';
 // The looser limit on the account lets one stranger lock out only themselves.
 const GUESSES = {fromOneAddress: 10, fromAnywhere: 100};
 
+const wrongCredentials = () =>
+  new HttpError(
+    401,
+    'wrong_credentials',
+    'The e-mail or the password is wrong.',
+  );
+
 export const signInExpiry = (now: Date) =>
   new Date(now.getTime() + 30 * DAY_MS);
 
@@ -28,12 +35,28 @@ export const issueSignInToken = async (db: Db, userId: string, now: Date) => {
   return token;
 };
 
+/** The lock waits for a reset under way, which the token would otherwise outlive. */
+const issueUnlessReset = (
+  {db, clock}: Services,
+  {id, passwordHash}: {id: string; passwordHash: string},
+) =>
+  db.transaction().execute(async trx => {
+    const unchanged = await trx
+      .selectFrom('users')
+      .select('id')
+      .where(({and}) => and({id, passwordHash}))
+      .forShare()
+      .executeTakeFirst();
+    if (!unchanged) throw wrongCredentials();
+    return issueSignInToken(trx, id, clock.now());
+  });
+
 export const signIn = async (
   services: Services,
   {email, password}: {email: string; password: string},
   address: string,
 ) => {
-  const {db, clock} = services;
+  const {db} = services;
   const accountKey = `sign-in ${email}`;
   const addressKey = `${accountKey} ${address}`;
   await throttle(services, addressKey, GUESSES.fromOneAddress);
@@ -42,17 +65,12 @@ export const signIn = async (
   const user = await findUser(db, email);
   // An unknown address takes as long as a wrong password.
   if (!user) await hash(password);
-  if (!user || !(await verify(user.passwordHash, password))) {
-    throw new HttpError(
-      401,
-      'wrong_credentials',
-      'The e-mail or the password is wrong.',
-    );
-  }
+  if (!user || !(await verify(user.passwordHash, password)))
+    throw wrongCredentials();
 
   await clearThrottles(db, addressKey, accountKey);
   return {
-    token: await issueSignInToken(db, user.id, clock.now()),
+    token: await issueUnlessReset(services, user),
     user: {id: user.id, email, name: user.name},
   };
 };
