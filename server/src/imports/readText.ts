@@ -5,6 +5,7 @@ import {
 } from '@ropeline/core/contract/imports';
 import {noop, Semaphore} from 'es-toolkit';
 import {FILE_TO_TEXT_SCRIPT} from '../paths';
+import {codePageOf} from './codePages';
 import {tooLarge, unreadable} from './refusals';
 
 const HEAP_MB = 512;
@@ -27,12 +28,16 @@ const refusalFor = ({code, syscall, message}: ExecFileException) => {
 };
 
 /** In a process of its own, so that no file can stall a door or exhaust our memory. */
-const fileToText = async (file: Buffer) => {
+const fileToText = async (file: Buffer, country: string) => {
   await readers.acquire();
   return new Promise<string>((resolve, reject) => {
     const reader = execFile(
       process.execPath,
-      [`--max-old-space-size=${HEAP_MB}`, FILE_TO_TEXT_SCRIPT],
+      [
+        `--max-old-space-size=${HEAP_MB}`,
+        FILE_TO_TEXT_SCRIPT,
+        codePageOf(country),
+      ],
       {timeout: TIMEOUT_MS, maxBuffer: MAX_TEXT_BYTES, env: {}},
       (error, text) => (error ? reject(refusalFor(error)) : resolve(text)),
     );
@@ -40,14 +45,14 @@ const fileToText = async (file: Buffer) => {
   }).finally(() => readers.release());
 };
 
-export const readText = async (source: ImportSource) => {
+export const readText = async (source: ImportSource, country: string) => {
   const content =
     'text' in source ? source.text : Buffer.from(source.base64, 'base64');
   if (Buffer.byteLength(content) > MAX_IMPORT_BYTES)
     throw tooLarge('That list is larger than 10 MB.');
 
   const text =
-    typeof content === 'string' ? content : await fileToText(content);
+    typeof content === 'string' ? content : await fileToText(content, country);
   if (text.includes('\0')) throw notASheet();
   return text;
 };
