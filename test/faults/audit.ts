@@ -8,7 +8,7 @@ const byId = (rows, read) => new Map(rows.map(row => [row.id, read(row)]));
 
 /** What must hold when the night is over, by name. */
 export const audit = async (
-  {club, night, onlineType, shown},
+  {club, night, onlineType, presoldCents, shown},
   phones,
   gateway,
 ) => {
@@ -117,7 +117,8 @@ export const audit = async (
     },
 
     [`the gateway's money equals ours, after ${gateway.refunds.size} refunds`]:
-      () => assert.equal(gateway.balance(), total(paidBy('card'))),
+      () =>
+        assert.equal(gateway.balance(), total(paidBy('card')) - presoldCents),
 
     'all phones agree with the server': () => {
       for (const phone of phones) {

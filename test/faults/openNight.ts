@@ -11,6 +11,7 @@ import {
 } from '../support/rows';
 import {openVenue} from '../support/venue';
 
+const PRESOLD = 1200;
 const HOUR_MS = 60 * MINUTE_MS;
 const inHours = hours => new Date(Date.now() + hours * HOUR_MS);
 
@@ -56,7 +57,9 @@ export const openNight = async office => {
       validTo: night,
       maxUses: 300,
     }),
-    tickets: await several(1200, index =>
+    // These were never charged at the gateway.
+    presoldCents: PRESOLD * event.ticketType.priceCents,
+    tickets: await several(PRESOLD, index =>
       addTicket(club, event, {phone: phoneOf(index)}),
     ),
     parties: [
