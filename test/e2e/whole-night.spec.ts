@@ -47,6 +47,7 @@ test("check 11: after the other checks' steps, revenue by type is the sum of pai
   await page.goto('/app/reservations');
   await bookTable(page, {
     Name: 'Table Guest',
+    'Party size': '4',
     Time: '23:00',
     Deposit: '250',
     table: 'T1',
