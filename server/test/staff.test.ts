@@ -1,5 +1,6 @@
 import {DAY_MS} from '@ropeline/core/nights';
 import {expect, test} from 'vitest';
+import {race} from '../../test/support/race';
 import {addUser, openVenue, PASSWORD} from '../../test/support/venue';
 import {useServer} from './useServer';
 
@@ -97,7 +98,7 @@ test('a manager manages only the roles below', async () => {
 test('the last owner stays, also when two step down at once', async () => {
   const club = await openVenue(server);
   const owners = [club.owner, await club.hire('owner')];
-  const answers = await Promise.all(
+  const answers = await race(server, 'activity', () =>
     owners.map(owner =>
       owner.call('PATCH', `/members/${owner.member.id}`, {role: 'manager'}),
     ),

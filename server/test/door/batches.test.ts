@@ -9,6 +9,7 @@ import {
   tap,
   walkUp,
 } from '../../../test/support/operations';
+import {race} from '../../../test/support/race';
 import {addCover, addEvent, addTicket} from '../../../test/support/rows';
 import {FRIDAY, friday, SATURDAY, saturday} from '../../../test/support/times';
 import {openVenue} from '../../../test/support/venue';
@@ -48,7 +49,7 @@ test('at 100, one door adds 3 and another 2: 105', async () => {
 
 test('the count stops at 0 when two doors take back the same head', async () => {
   await send(door, ...taps(1));
-  await Promise.all([
+  await race(server, 'checkIns', () => [
     send(door, ...taps(1, -1)),
     send(club.owner, ...taps(1, -1)),
   ]);
@@ -102,7 +103,7 @@ test('batches in opposite order do not deadlock', async () => {
   const tickets = [];
   for (let count = 0; count < 20; count++)
     tickets.push(await addTicket(club, event));
-  await Promise.all(
+  await race(server, 'checkIns', () =>
     [tickets, tickets.toReversed()].map(line =>
       send(door, ...line.map(ticket => admit(ticket))),
     ),

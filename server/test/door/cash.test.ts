@@ -8,6 +8,7 @@ import {
   walkUp,
   withdraw,
 } from '../../../test/support/operations';
+import {race} from '../../../test/support/race';
 import {
   addCover,
   addEvent,
@@ -75,7 +76,7 @@ test('a promotion that ends on Friday works at Saturday 01:30, once per Sale, an
 
 test("two offline doors take a promotion's last use: both stand, one flag; online, a third is refused", async () => {
   const {id: promotionId} = await addPromotion(club, {maxUses: 1});
-  await Promise.all(
+  await race(server, 'sales', () =>
     [door, club.owner].map(staff =>
       send(staff, cashCover(1, 0, 1000, {promotionId})),
     ),
@@ -107,7 +108,7 @@ test('online, ten doors get only the tickets that are neither sold nor held', as
     quantity: 1,
     expiresAt: friday('01:40'),
   });
-  const results = await Promise.all(
+  const results = await race(server, 'sales', () =>
     Array.from({length: 10}, () =>
       send(door, walkUp(ticketType, 1, {question: true})),
     ),

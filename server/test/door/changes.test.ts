@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {beforeEach, expect, test} from 'vitest';
 import {cashCover, send, tap} from '../../../test/support/operations';
 import {
@@ -28,19 +29,25 @@ const follow = async staff => {
   };
 };
 
-test('a cursor misses none of the changes that commit while it moves', async () => {
+test('a cursor does not move past a change that has yet to commit', async () => {
+  const entry = await addEntry(club);
   const next = await follow(door);
-  const seen = new Set();
-  const read = async () =>
-    (await next()).changes.checkIns.forEach(({id}) => seen.add(id));
-  let isWriting = true;
-  const writing = Promise.all(
-    Array.from({length: 60}, () => send(club.owner, tap('men'))),
-  ).finally(() => (isWriting = false));
-  while (isWriting) await read();
-  await writing;
-  await read();
-  expect(seen.size).toBe(60);
+  let later;
+  await club.write(async trx => {
+    await trx
+      .updateTable('guestEntries')
+      .set({note: 'Slow'})
+      .where('id', '=', entry.id)
+      .execute();
+    later = send(club.owner, tap('men'));
+    await Promise.race([later, sleep(300)]);
+    await next();
+  });
+  await later;
+  expect((await next()).changes).toMatchObject({
+    entries: [{note: 'Slow'}],
+    checkIns: [{count: 1}],
+  });
 });
 
 test('a small set comes whole when it changes, and only then', async () => {

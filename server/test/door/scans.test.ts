@@ -8,6 +8,7 @@ import {
   undo,
   withdraw,
 } from '../../../test/support/operations';
+import {race} from '../../../test/support/race';
 import {addEvent, addTicket} from '../../../test/support/rows';
 import {friday, SATURDAY, saturday} from '../../../test/support/times';
 import {openVenue} from '../../../test/support/venue';
@@ -52,7 +53,7 @@ test('the first scan is green, and the second amber with the first time and who 
 });
 
 test('twenty doors scan one code at once: one green, nineteen amber', async () => {
-  const results = await Promise.all(
+  const results = await race(server, 'checkIns', () =>
     Array.from({length: 20}, () => ask(ticket.code)),
   );
   expect(countBy(results, ({reason}) => reason ?? 'green')).toEqual({
