@@ -18,6 +18,7 @@ import {route} from './route';
 
 const guestEntry = z.object({
   id: z.string(),
+  venueId: z.string(),
   night: z.string().nullable().describe('Null on the all-time list.'),
   allTime: z.boolean(),
   name: z.string(),

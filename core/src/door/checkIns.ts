@@ -64,10 +64,15 @@ const followStatus = (book: Book, {source, refId}: PartyKey, isIn: boolean) => {
  * Shares a party's places among its check-ins, earliest first, so the result is
  * the same in whatever order they sync. Returns those that were left short.
  */
-const recount = (book: Book, key: PartyKey) => {
+export const recount = (book: Book, key: PartyKey) => {
   const checkIns = checkInsOf(book, key);
-  let places =
+  const size =
     key.source === 'ticket' ? 1 : (findParty(book, key)?.partySize ?? Infinity);
+  // An all-time party may have been made smaller since that night.
+  let places = Math.max(
+    size,
+    sumBy(checkIns, ({count}) => count),
+  );
   const short = checkIns.filter(checkIn => {
     const count = Math.min(checkIn.claimed, places);
     places -= count;

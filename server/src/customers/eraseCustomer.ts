@@ -11,14 +11,22 @@ const name = 'Erased guest';
 const searchText = searchTextOf(name, null);
 const person = {name, phone: null, searchText};
 const buyer = {buyerName: name, buyerPhone: null, buyerEmail: null};
+// The submission is a hash of what the buyer typed.
+const order = {...buyer, submission: sql<string>`id::text`};
 
 /** Blanks whatever names or describes the person. Every row that counts stays. */
 export const eraseCustomer = (services: Services, actor: Actor, id: string) =>
   changeVenue(services, actor.venue.id, async trx => {
-    const {venueId, erasedAt} = await findCustomer(trx, actor, id);
+    const {venueId, phone, erasedAt} = await findCustomer(trx, actor, id);
     const theirs = sql<boolean>`venue_id = ${venueId} and customer_id = ${id}`;
 
+    // An order that got no tickets has no customer. The addresses are still on the tickets.
+    const theirTries = sql<boolean>`venue_id = ${venueId}
+      and status in ('failed', 'returned') and buyer_email is not null
+      and (buyer_phone = ${phone}
+        or buyer_email in (select buyer_email from tickets where ${theirs}))`;
     const updates = [
+      trx.updateTable('orders').set(order).where(theirTries),
       trx
         .updateTable('customers')
         .set({...person, erasedAt: erasedAt ?? actor.now})
@@ -41,11 +49,7 @@ export const eraseCustomer = (services: Services, actor: Actor, id: string) =>
         .set({refundReason: null})
         .where(theirs)
         .where('refundReason', 'is not', null),
-      // The submission is a hash of what the buyer typed.
-      trx
-        .updateTable('orders')
-        .set({...buyer, submission: sql`id::text`})
-        .where(theirs),
+      trx.updateTable('orders').set(order).where(theirs),
     ];
     for (const update of updates) await update.execute();
     await deleteMark(trx, venueId, id);

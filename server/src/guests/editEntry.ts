@@ -2,9 +2,10 @@ import type {EntryChanges} from '@ropeline/core/contract/guests';
 import {nightOf} from '@ropeline/core/nights';
 import {headsOf, promoterMayChange} from '@ropeline/core/promoters';
 import type {Actor} from '../accounts/authorize';
+import {correctPerson} from '../customers/correctPerson';
 import {readPhone} from '../customers/matchCustomers';
-import {rematchCustomer} from '../customers/rematchCustomer';
 import type {Db} from '../db/database';
+import {recountParty} from '../door/recountParty';
 import {conflict} from '../http/errors';
 import {assertWithinAllowance, creditedPromoter} from '../promoters/allowance';
 import {ownPromoterId} from '../promoters/terms';
@@ -88,13 +89,12 @@ export const editEntry = async (
       after.promoterMemberId === before.promoterMemberId
         ? before.promoterMemberId
         : await changePromoter(trx, actor, before, after.promoterMemberId);
-    const person = await rematchCustomer(trx, venue.id, before, {
+    await correctPerson(trx, 'guestEntries', before, {
       name,
       phone: readPhone(after.phone, venue.country),
     });
     await updateEntry(trx, actor, id)
       .set({
-        ...person,
         night,
         partySize,
         promoterMemberId,
@@ -103,6 +103,12 @@ export const editEntry = async (
         note,
       })
       .execute();
+    if (partySize > before.partySize)
+      await recountParty(trx, actor, {
+        source: 'guest_list',
+        refId: id,
+        night: shownNight,
+      });
   });
   return readEntry(services.db, actor, id, changes.night);
 };

@@ -7,23 +7,18 @@ import {hashTicketCode} from '@ropeline/core/ticketCodes';
 import {isEqual, partition} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
+import {dropUnusedCustomers} from '../customers/dropUnused';
 import {matchCustomers} from '../customers/matchCustomers';
 import {insertRows, updateRows} from '../db/bulk';
 import type {Db} from '../db/database';
-import {conflict, found} from '../http/errors';
+import {findEvent} from '../events/readEvents';
+import {conflict} from '../http/errors';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
 import {markBanned} from './banned';
 
 const readRows = async (db: Db, actor: Actor, batch: TicketBatch) => {
-  const event = found(
-    await db
-      .selectFrom('events')
-      .select(['night', 'status'])
-      .where('venueId', '=', actor.venue.id)
-      .where('id', '=', batch.eventId)
-      .executeTakeFirst(),
-  );
+  const event = await findEvent(db, actor.venue.id, batch.eventId);
   if (event.status === 'cancelled')
     throw conflict(
       'event_cancelled',
@@ -46,6 +41,12 @@ const savedTickets = (db: Db, eventId: string, rows: Row[]) =>
     .selectFrom('tickets')
     .select(['id', 'codeHash', 'origin', 'status', 'checkedInAt', 'customerId'])
     .select(['buyerName', 'buyerPhone', 'buyerEmail', 'importedType'])
+    .select(
+      sql<boolean>`exists (select from customers
+        where venue_id = tickets.venue_id and id = customer_id and erased_at is not null)`.as(
+        'isErased',
+      ),
+    )
     .where('eventId', '=', eventId)
     .where('codeHash', '=', sql<string>`any(${rows.map(row => row.codeHash)})`)
     .execute();
@@ -68,7 +69,10 @@ const detailsAfter = (row: Row, saved?: Saved) => ({
   importedType: row.typeName || (saved?.importedType ?? null),
 });
 
-const compare = (row: Row, saved?: Saved): Row & {saved?: Saved} => {
+const NO_DETAILS = {name: '', phone: null, email: null};
+
+const compare = (read: Row, saved?: Saved): Row & {saved?: Saved} => {
+  const row = saved?.isErased ? {...read, ...NO_DETAILS} : read;
   if (!saved || !isToSave(row)) return row;
   if (saved.origin !== 'import')
     return {...row, outcome: 'bad', problem: 'own_code'};
@@ -125,8 +129,13 @@ const writeTickets = async (
         createdAt: now,
       })),
     ).execute(trx);
-  if (changed.length > 0)
-    await updateRows('tickets', venue.id, changed.map(columnsOf)).execute(trx);
+  if (changed.length === 0) return;
+  await updateRows('tickets', venue.id, changed.map(columnsOf)).execute(trx);
+  await dropUnusedCustomers(
+    trx,
+    venue.id,
+    matched.flatMap(({saved}) => saved?.customerId ?? []),
+  );
 };
 
 export const previewTickets = async (

@@ -7,8 +7,9 @@ import {
 import {holdOf} from '@ropeline/core/reservations';
 import {pick} from 'es-toolkit';
 import type {Actor} from '../accounts/authorize';
+import {correctPerson} from '../customers/correctPerson';
 import {matchCustomer, readPhone} from '../customers/matchCustomers';
-import {rematchCustomer} from '../customers/rematchCustomer';
+import {recountParty} from '../door/recountParty';
 import {conflict} from '../http/errors';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
@@ -98,12 +99,16 @@ export const editReservation = (
     await checkReservation(trx, actor, draft, before);
     await trx
       .updateTable('reservations')
-      .set({
-        ...columnsOf(draft),
-        ...(await rematchCustomer(trx, venue.id, before, person)),
-      })
+      .set(columnsOf(draft))
       .where('venueId', '=', venue.id)
       .where('id', '=', id)
       .execute();
+    await correctPerson(trx, 'reservations', before, person);
+    if (draft.partySize > before.partySize)
+      await recountParty(trx, actor, {
+        source: 'reservation',
+        refId: id,
+        night: draft.night,
+      });
     return findReservation(trx, actor, id);
   });

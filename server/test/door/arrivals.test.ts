@@ -55,6 +55,29 @@ test.each(['in order', 'reversed'])(
   },
 );
 
+test('heads beyond a party count once its size is corrected', async () => {
+  const [entry, table] = [await addEntry(club), await addReservation(club)];
+  await send(door, arrive(entry, 3), arrive(entry, 2), seat(table, 8));
+  expect(
+    await club.owner.patch(`/guest-list/${entry.id}`, {partySize: 6}),
+  ).toMatchObject({arrivedCount: 5});
+
+  const path = `/reservations/${table.id}`;
+  const {version} = await club.owner.get(path);
+  expect(await club.owner.patch(path, {version, partySize: 7})).toMatchObject({
+    arrivedCount: 7,
+  });
+});
+
+test('an all-time party that shrinks later loses none of an earlier night', async () => {
+  const entry = await addEntry(club, {night: null});
+  await send(door, arrive(entry, 3));
+  server.clock.set(saturday('12:00'));
+  await club.owner.patch(`/guest-list/${entry.id}`, {partySize: 1});
+  await send(door, arrive(entry, 1, {at: friday('23:30')}));
+  expect(await arrived(FRIDAY)).toBe(3);
+});
+
 test('an all-time party starts each night anew', async () => {
   const entry = await addEntry(club, {night: null});
   await send(door, arrive(entry, 3));

@@ -1,10 +1,11 @@
 import {searchTextOf} from '@ropeline/core/search';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
+import {dropUnusedCustomers} from './dropUnused';
 import {matchCustomer} from './matchCustomers';
 
 type Person = {name: string; phone: string | null};
-type Party = Person & {id: string; customerId: string};
+type Party = Person & {id: string; venueId: string; customerId: string};
 
 /** A customer with no number has only this one party, so it follows the edit. */
 const correctInPlace = async (
@@ -50,24 +51,36 @@ const moveCheckIns = async (
   }
 };
 
-/** The customer of a party whose name or number was edited. Its visits follow. */
-export const rematchCustomer = async (
+/** Saves a party's name and number. If they are another customer's, its visits and covers follow. */
+export const correctPerson = async (
   trx: Db,
-  venueId: string,
+  table: 'guestEntries' | 'reservations',
   before: Party,
-  person: Person,
+  {name, phone}: Person,
 ) => {
-  const {name, phone} = person;
+  if (name === before.name && phone === before.phone) return;
+  const {id, venueId} = before;
   const details = {name, phone, searchText: searchTextOf(name, phone)};
-  const isSamePerson =
-    phone === before.phone && (phone !== null || name === before.name);
-  if (
-    isSamePerson ||
-    (await correctInPlace(trx, venueId, before.customerId, details))
-  )
-    return {...details, customerId: before.customerId};
+  const isSameCustomer =
+    (phone !== null && phone === before.phone) ||
+    (await correctInPlace(trx, venueId, before.customerId, details));
+  const {customerId} = isSameCustomer
+    ? before
+    : await matchCustomer(trx, venueId, details);
+  await trx
+    .updateTable(table)
+    .set({...details, customerId})
+    .where(({and}) => and({venueId, id}))
+    .execute();
+  if (isSameCustomer) return;
 
-  const matched = await matchCustomer(trx, venueId, {name, phone});
-  await moveCheckIns(trx, venueId, before.id, matched.customerId);
-  return matched;
+  await moveCheckIns(trx, venueId, id, customerId);
+  await trx
+    .updateTable('sales')
+    .set({customerId})
+    .where(({and}) =>
+      and({venueId, customerId: before.customerId, entryId: id}),
+    )
+    .execute();
+  await dropUnusedCustomers(trx, venueId, [before.customerId]);
 };
