@@ -259,6 +259,52 @@ test('a type that is sold or held cannot be removed', async () => {
   expect((await removeTypes(held)).body.code).toBe('type_has_sales');
 });
 
+test('cash that an offline door took for a removed type stands, and is flagged', async () => {
+  const club = await openVenue(server);
+  const {owner} = club;
+  const {id, ticketType} = await addEvent(club);
+  await owner.patch(`/events/${id}`, {ticketTypes: []});
+  expect((await owner.post('/sync', {})).changes.ticketTypes).toEqual([]);
+  expect(await owner.get(`/e/${id}`)).not.toContain('General');
+
+  expect(await send(owner, walkUp(ticketType, 2))).toMatchObject([
+    {status: 'applied'},
+  ]);
+  expect(await club.rows('flags')).toMatchObject([{kind: 'oversold'}]);
+  expect(await owner.get('/dashboard')).toMatchObject({
+    revenueCents: 6000,
+    tickets: {sold: 2, scanned: 2},
+  });
+});
+
+test("an edit of a stale copy cannot undo a colleague's, though sales may go on", async () => {
+  const club = await openVenue(server);
+  const {owner} = club;
+  const event = await addEvent(club);
+  const path = `/events/${event.id}`;
+  const {ticketTypesVersion, ticketTypes} = await owner.get(path);
+  await addTicket(club, event);
+  await owner.patch(path, {
+    ticketTypesVersion,
+    ticketTypes: [
+      {...ticketTypes[0], priceCents: 4000},
+      {...general, name: 'VIP'},
+    ],
+  });
+
+  expect(
+    await owner.call('PATCH', path, {
+      ticketTypesVersion,
+      name: 'Renamed',
+      ticketTypes,
+    }),
+  ).toMatchObject({status: 409, body: {code: 'stale'}});
+  expect(await owner.get(`${path}/ticket-types`)).toMatchObject([
+    {priceCents: 4000},
+    {name: 'VIP'},
+  ]);
+});
+
 test("another event's ticket type is not found", async () => {
   const [club, rival] = [await openVenue(server), await openVenue(server)];
   const {id} = await addEvent(club);

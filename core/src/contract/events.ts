@@ -54,6 +54,7 @@ const venueEvent = z.object({
   status: eventStatus,
   checkoutUrl: z.string().nullable().describe('Null until it is published.'),
   ticketTypes: z.array(ticketType),
+  ticketTypesVersion: z.string(),
   totals: ticketFigures,
   imported: z
     .object({count: z.int(), scanned: z.int()})
@@ -92,7 +93,15 @@ export const eventFields = z.object({
     .max(MAX_TICKET_TYPES, 'tooLarge')
     .describe('All of them, in order. One that is left out is removed.'),
 });
-export type EventChanges = Partial<z.infer<typeof eventFields>>;
+
+const eventChanges = eventFields
+  .extend({
+    ticketTypesVersion: text(100).describe(
+      'Of the copy that was edited. Refused if the types have changed since.',
+    ),
+  })
+  .partial();
+export type EventChanges = z.infer<typeof eventChanges>;
 
 const newEvent = eventFields.partial({description: true, ticketTypes: true});
 export type NewEvent = z.infer<typeof newEvent>;
@@ -139,7 +148,7 @@ export const eventRoutes = {
     method: 'PATCH',
     path: '/events/:id',
     summary: 'Edit an event and its ticket types',
-    body: eventFields.partial(),
+    body: eventChanges,
   }),
   remove: route({
     ...oneEvent,

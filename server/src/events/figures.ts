@@ -2,21 +2,18 @@ import type {TicketFigures, VenueEvent} from '@ropeline/core/contract/events';
 import {groupBy, keyBy, sumBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
+import {listedTypes, versionOf} from './listedTypes';
 
-type Figures = Pick<VenueEvent, 'ticketTypes' | 'totals' | 'imported'>;
+type Figures = Pick<
+  VenueEvent,
+  'ticketTypes' | 'ticketTypesVersion' | 'totals' | 'imported'
+>;
 
 const orZero = <Column extends string>(column: Column) =>
   sql<number>`coalesce(${sql.ref(column)}, 0)`.as(column);
 
 const typesOf = (db: Db, eventIds: string[], now: Date) =>
-  db
-    .selectFrom('ticketTypes as type')
-    .leftJoin('ticketTallies as tally', join =>
-      join
-        .onRef('tally.eventId', '=', 'type.eventId')
-        .onRef('tally.ticketTypeId', '=', 'type.id'),
-    )
-    .selectAll('type')
+  listedTypes(db, eventIds)
     .select([
       orZero('sold'),
       orZero('comps'),
@@ -30,9 +27,6 @@ const typesOf = (db: Db, eventIds: string[], now: Date) =>
         where ticket_type_id = type.id and expires_at > ${now}
       )`.as('held'),
     ])
-    .where('type.eventId', 'in', eventIds)
-    .orderBy('position')
-    .orderBy('type.id')
     .execute();
 
 const importsOf = (db: Db, eventIds: string[]) =>
@@ -72,6 +66,7 @@ export const withFigures = async <Row extends {id: string}>(
     return {
       ...event,
       ticketTypes,
+      ticketTypesVersion: versionOf(ticketTypes),
       totals: totalsOf(ticketTypes),
       imported: imports[event.id] ?? {count: 0, scanned: 0},
     };

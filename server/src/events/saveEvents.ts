@@ -61,7 +61,11 @@ export const editEvent = async (
     .returningAll()
     .executeTakeFirstOrThrow();
   if (changes.ticketTypes)
-    await replaceTypes({trx, actor, event}, changes.ticketTypes);
+    await replaceTypes(
+      {trx, actor, event},
+      changes.ticketTypes,
+      changes.ticketTypesVersion,
+    );
   if (night !== before.night)
     await trx
       .updateTable('sales')

@@ -6,8 +6,9 @@ import {
 } from '@ropeline/core/contract/events';
 import type {Actor} from '../accounts/authorize';
 import {recordActivity} from '../activity/recordActivity';
-import {isRejectedData, type Db} from '../db/database';
+import {type Db} from '../db/database';
 import {conflict, found, invalid} from '../http/errors';
+import {listedTypes, versionOf} from './listedTypes';
 import {findEvent, type EventRow} from './readEvents';
 import {lockStock} from './stock';
 
@@ -15,12 +16,7 @@ import {lockStock} from './stock';
 type Edit = {trx: Db; actor: Actor; event: EventRow};
 
 export const typesOfEvent = (trx: Db, eventId: string) =>
-  trx
-    .selectFrom('ticketTypes')
-    .selectAll()
-    .where('eventId', '=', eventId)
-    .orderBy('position')
-    .execute();
+  listedTypes(trx, [eventId]).execute();
 
 export const openEdit = async (
   trx: Db,
@@ -92,28 +88,44 @@ const saveType = async (
     });
   await trx
     .updateTable('ticketTypes')
-    .set(values)
+    .set({...values, removed: false})
     .where('id', '=', before.id)
     .execute();
   return before;
 };
 
-const removeType = async ({trx}: Edit, {id, name}: LockedType) => {
-  try {
-    await trx.deleteFrom('ticketTypes').where('id', '=', id).execute();
-  } catch (error) {
-    if (!isRejectedData(error)) throw error;
+const removeType = async ({trx}: Edit, {id, name, hasSales}: LockedType) => {
+  // Also one that has ended, since its payment can still land.
+  const hold = await trx
+    .selectFrom('ticketHolds')
+    .select('holderId')
+    .where('ticketTypeId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  if (hasSales || hold)
     throw conflict(
       'type_has_sales',
       `${name} has orders, so it cannot be removed. End its sale instead.`,
     );
-  }
+  await trx
+    .updateTable('ticketTypes')
+    .set({removed: true, quantity: 0})
+    .where('id', '=', id)
+    .execute();
 };
 
-export const replaceTypes = async (edit: Edit, listed: ListedTicketType[]) => {
-  const unlisted = new Map(
-    (await lockTypes(edit)).map(type => [type.id, type]),
-  );
+export const replaceTypes = async (
+  edit: Edit,
+  listed: ListedTicketType[],
+  editedVersion?: string,
+) => {
+  const types = await lockTypes(edit);
+  if (editedVersion && editedVersion !== versionOf(types))
+    throw conflict(
+      'stale',
+      'These ticket types have changed since you opened them. Open the event again to see how.',
+    );
+  const unlisted = new Map(types.map(type => [type.id, type]));
   for (const [position, type] of listed.entries()) {
     const before = type.id ? found(unlisted.get(type.id)) : undefined;
     if (before) unlisted.delete(before.id);
