@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit';
+import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
 import {
   buyTickets,
@@ -129,6 +130,21 @@ describe('a cancelled event', () => {
     expect((await server.mailbox.take(email)).text).toContain(
       '$60.00 was refunded',
     );
+  });
+
+  test('tells its buyers even if the first try at that breaks off', async () => {
+    const event = await addEvent(club);
+    const email = 'later@example.com';
+    await buy(event, {email});
+    await server.mailbox.take(email);
+    await soon(() => club.rows('orders')).toMatchObject([{mailDueAt: null}]);
+    const alterOrders = change =>
+      sql.raw(`alter table orders ${change}`).execute(server.db);
+
+    await alterOrders('add constraint broken check (false) not valid');
+    await club.owner.call('POST', `/events/${event.id}/cancel`);
+    await alterOrders('drop constraint broken');
+    expect((await server.mailbox.take(email)).subject).toContain('cancelled');
   });
 
   test('refunds every card, shows progress, and resumes with those that failed', async () => {

@@ -5,44 +5,73 @@ import {callOffCharges} from '../payments/charges';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
 
-export const cancelEvent = async (
+// Doors get the venue lock between two steps.
+const ORDERS_A_STEP = 200;
+
+export type EventKey = {venueId: string; eventId: string};
+
+/** Its orders are left to the sweep, so a crash keeps the news from nobody. */
+export const cancelEvent = (
   services: Services,
   actor: Actor,
   eventId: string,
-) => {
-  const {db} = services;
-  const isNews = await changeVenue(services, actor.venue.id, async trx => {
-    const {name, status} = await findEvent(trx, actor.venue.id, eventId);
-    if (status === 'cancelled') return false;
+) =>
+  changeVenue(services, actor.venue.id, async trx => {
+    const {venueId, name, status} = await findEvent(
+      trx,
+      actor.venue.id,
+      eventId,
+    );
+    if (status === 'cancelled') return;
     await trx
       .updateTable('events')
       .set({status: 'cancelled'})
       .where('id', '=', eventId)
       .execute();
+    await trx
+      .insertInto('eventCancellations')
+      .values({venueId, eventId})
+      .execute();
     await recordActivity(trx, actor, {
       kind: 'event_cancelled',
       eventName: name,
     });
-    return true;
   });
-  if (!isNews) return;
 
-  // Outside the venue lock, since there can be tens of thousands of orders.
-  await db
-    .updateTable('orders')
-    .set({mailDueAt: actor.now, mailAttempts: 0})
-    .where('eventId', '=', eventId)
-    .where('status', '=', 'issued')
-    .execute();
-  await callOffCharges(db)
-    .where(
-      'orderId',
-      'in',
-      db
-        .selectFrom('orders')
-        .select('id')
-        .where('eventId', '=', eventId)
-        .where('status', '=', 'pending'),
-    )
-    .execute();
-};
+/** Makes mail due for those who have tickets, and stops the payments of those who have none yet. */
+export const cancelNextOrders = (
+  services: Services,
+  {venueId, eventId}: EventKey,
+) =>
+  changeVenue(services, venueId, async trx => {
+    const run = await trx
+      .deleteFrom('eventCancellations')
+      .where('eventId', '=', eventId)
+      .returningAll()
+      .executeTakeFirst();
+    if (!run) return;
+    const orders = await trx
+      .selectFrom('orders')
+      .select(['id', 'submission'])
+      .where('eventId', '=', eventId)
+      .where('status', 'in', ['pending', 'issued'])
+      .where('submission', '>', run.afterSubmission)
+      .orderBy('submission')
+      .limit(ORDERS_A_STEP)
+      .execute();
+    const last = orders.at(-1);
+    if (!last) return;
+
+    const ids = orders.map(({id}) => id);
+    await trx
+      .updateTable('orders')
+      .set({mailDueAt: services.clock.now(), mailAttempts: 0})
+      .where('id', 'in', ids)
+      .where('status', '=', 'issued')
+      .execute();
+    await callOffCharges(trx).where('orderId', 'in', ids).execute();
+    await trx
+      .insertInto('eventCancellations')
+      .values({...run, afterSubmission: last.submission})
+      .execute();
+  });

@@ -1,13 +1,14 @@
 import type {RefundProgress} from '@ropeline/core/contract/refunds';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
-import type {Db, Tables} from '../db/database';
+import type {Db} from '../db/database';
 import {findEvent} from '../events/readEvents';
 import {conflict, found} from '../http/errors';
 import {readVenue} from '../payments/readVenue';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
 import {beginRefunds} from './beginRefunds';
+import type {EventKey} from './cancelEvent';
 
 // Doors get the venue lock between two steps.
 const SALES_A_STEP = 50;
@@ -60,7 +61,7 @@ export const refundEvent = async (
 
 export const refundNextSales = (
   services: Services,
-  {venueId, eventId}: Pick<Tables['eventRefunds'], 'venueId' | 'eventId'>,
+  {venueId, eventId}: EventKey,
 ) =>
   changeVenue(services, venueId, async trx => {
     const run = await trx

@@ -2,7 +2,7 @@ import {refundRoutes} from '@ropeline/core/contract/refunds';
 import {ok} from '../http/serve';
 import {claimDue, sweep} from '../payments/pacing';
 import type {Feature} from '../services';
-import {cancelEvent} from './cancelEvent';
+import {cancelEvent, cancelNextOrders} from './cancelEvent';
 import {readRefundProgress, refundEvent, refundNextSales} from './refundEvent';
 import {refundSale, refundTicket} from './refundSale';
 import {settleRefund} from './settleRefund';
@@ -25,6 +25,12 @@ export const refunds: Feature = ({serve, services}) => {
   );
 
   const unattended = {...services, db: services.checkoutDb};
+  sweep(
+    unattended,
+    "cancelling an event's orders",
+    ({db}) => db.selectFrom('eventCancellations').selectAll().execute(),
+    cancelNextOrders,
+  );
   sweep(
     unattended,
     'refunding an event',
