@@ -253,6 +253,16 @@ describe('cash in place of a card whose result never came', () => {
     ]);
   });
 
+  test('undoes every card that was tried for the same charge', async () => {
+    const {localId: lost} = cardCover();
+    await charge({replaces: lost});
+    await charge({replaces: lost});
+    await soon(() => statuses('sales')).toEqual(['paid', 'refunded']);
+    await cashFor(lost);
+    await soon(() => statuses('refunds')).toEqual(['paid', 'paid']);
+    expect(await revenue()).toBe(5000);
+  });
+
   test('stops a card that arrives after it', async () => {
     const {localId} = cardCover();
     await cashFor(localId);

@@ -87,17 +87,18 @@ describe('an order', () => {
     });
   });
 
-  test('keeps only an active member of this venue as its promoter', async () => {
+  test('credits only an active promoter of this venue', async () => {
     const event = await addEvent(club, {priceCents: 0});
     const ours = (await club.hire('promoter')).member.id;
     const former = (await club.hire('promoter')).member.id;
     await club.update('members', former, {active: false});
     const stranger = (await openVenue(server)).owner.member.id;
-    for (const promoter of [ours, former, stranger, 'nonsense'])
+    const host = (await club.hire('host')).member.id;
+    for (const promoter of [ours, former, host, stranger, 'nonsense'])
       await buy(event, {promoter});
     expect(
       countBy(await club.rows('tickets'), ticket => ticket.promoterMemberId),
-    ).toEqual({[ours]: 1, null: 3});
+    ).toEqual({[ours]: 1, null: 4});
   });
 
   test.each([
