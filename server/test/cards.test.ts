@@ -263,6 +263,15 @@ describe('cash in place of a card whose result never came', () => {
     expect(await revenue()).toBe(5000);
   });
 
+  test('keeps trying a refund that the gateway refuses', async () => {
+    gateway.behaviour.refund = 'failed';
+    await cashFor((await charge()).id);
+    await soon(() => statuses('refunds')).toContain('failed');
+    gateway.reset();
+    server.clock.set(friday('00:05'));
+    await soon(revenue).toBe(5000);
+  });
+
   test('stops a card that arrives after it', async () => {
     const {localId} = cardCover();
     await cashFor(localId);

@@ -82,7 +82,7 @@ export const operation = z.discriminatedUnion('kind', [
     replaces: id
       .nullish()
       .describe(
-        'A card Sale whose result never came. The server cancels or refunds it.',
+        'The first card for this charge whose result never came. The server cancels or refunds it, and any card that names it.',
       ),
     // What the phone showed and printed. Left out, the server's own prices.
     priceMenCents: amount.optional(),

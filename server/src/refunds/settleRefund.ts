@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@ropeline/core/nights';
-import type {Selectable} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import type {Db, Tables} from '../db/database';
 import {batched} from '../payments/batched';
 import {accessGateway} from '../payments/gatewayAccess';
@@ -31,27 +31,34 @@ const recordPaid = batched((services, venueId, ids: string[]) =>
   }),
 );
 
-/** A manager sees a Sale's failure and retries. Without a Sale, that falls to us. */
-const followUpFailure = (
+const isReplaced = sql<boolean>`exists (
+  select from sales later where later.venue_id = sales.venue_id and later.id <> sales.id
+    and later.replaces_sale_id in (sales.id, sales.replaces_sale_id))`;
+
+/** A manager retries what they asked for. Money that bought nothing, or was paid twice, falls to us. */
+const followUpFailure = async (
   trx: Db,
   {id, status, ...refund}: Selectable<Tables['refunds']>,
   now: Date,
-) =>
-  refund.saleId
-    ? trx
-        .updateTable('sales')
-        .set({refundStatus: 'failed'})
-        .where('venueId', '=', refund.venueId)
-        .where('id', '=', refund.saleId)
-        .execute()
-    : trx
-        .insertInto('refunds')
-        .values({
-          ...refund,
-          createdAt: now,
-          checkAt: new Date(now.getTime() + RETRY_MS),
-        })
-        .execute();
+) => {
+  const leftToManager = await trx
+    .updateTable('sales')
+    .set({refundStatus: 'failed'})
+    .where('venueId', '=', refund.venueId)
+    .where('id', '=', refund.saleId)
+    .where(({not}) => not(isReplaced))
+    .returning('id')
+    .executeTakeFirst();
+  if (leftToManager) return;
+  await trx
+    .insertInto('refunds')
+    .values({
+      ...refund,
+      createdAt: now,
+      checkAt: new Date(now.getTime() + RETRY_MS),
+    })
+    .execute();
+};
 
 const recordFailed = batched((services, venueId, ids: string[]) =>
   changeVenue(services, venueId, async trx => {
