@@ -92,8 +92,8 @@ export const quoteSale = (
 ) => {
   // The card Sale that this one replaces gives back what it had reserved.
   const card = book.sales.get(replaces);
-  const replaced =
-    card?.status === 'pending' || card?.status === 'paid' ? card : undefined;
+  const isStanding = card?.status === 'pending' || card?.status === 'paid';
+  const replaced = isStanding && card.method === 'card' ? card : undefined;
 
   const quoted =
     item.kind === 'walkup_ticket'
@@ -124,7 +124,7 @@ export const quoteSale = (
   } as const;
 };
 
-export type Quote = NonNullable<ReturnType<typeof quoteSale>>;
+type Quote = NonNullable<ReturnType<typeof quoteSale>>;
 
 /** Why money should not be taken for this amount, if there is a reason. */
 export const quoteRefusal = (

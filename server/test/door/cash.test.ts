@@ -88,6 +88,17 @@ test("two offline doors take a promotion's last use: both stand, one flag; onlin
   expect(await club.rows('flags')).toMatchObject([{kind: 'promotion_misused'}]);
 });
 
+test('only a card gives back its use of a promotion when it is replaced', async () => {
+  const {id: promotionId} = await addPromotion(club, {maxUses: 1});
+  const first = cashCover(1, 0, 1000, {promotionId});
+  await send(
+    door,
+    first,
+    cashCover(1, 0, 1000, {promotionId, replaces: first.localId}),
+  );
+  expect(await club.rows('flags')).toMatchObject([{kind: 'promotion_misused'}]);
+});
+
 test('two offline doors sell the last ticket: both Sales and admissions stand, one flag', async () => {
   const {ticketType} = await addEvent(club, {quantity: 1});
   await send(door, walkUp(ticketType), walkUp(ticketType));
