@@ -2,7 +2,7 @@ import {sortBy, sumBy} from 'es-toolkit';
 import type {PromotionKind} from './contract/enums';
 import {percentOf} from './money';
 
-export type PricedHeads = {count: number; priceCents: number};
+type PricedHeads = {count: number; priceCents: number};
 type Discount = {kind: PromotionKind; value: number};
 
 const totalOf = (groups: PricedHeads[]) =>

@@ -38,6 +38,9 @@ export const holdsOverlap = (a: Hold, b: Hold) =>
 export const isOverCapacity = (partySize: number, capacity: number | null) =>
   capacity !== null && partySize > capacity;
 
+/** These gave their table up, so no total includes them. */
+export const GIVEN_UP: ReservationStatus[] = ['cancelled', 'no_show'];
+
 /** Only a check-in seats a party, so the status never contradicts the door. */
 export const statusesOpenTo = (arrivedCount: number): ReservationStatus[] =>
   arrivedCount > 0

@@ -7,7 +7,7 @@ import type {Mail} from './mail/mail';
 import type {Payments} from './payments/payments';
 import type {Sms} from './sms/sms';
 
-export type Clock = {now: () => Date};
+type Clock = {now: () => Date};
 
 /** What an entry point hands in. */
 export type Outside = {

@@ -95,6 +95,7 @@ test('a mark shows through its last night, to a host and on a reservation', asyn
   expect(await lookUp()).toEqual({
     ...ana,
     id: customerId,
+    venueId: club.venue.id,
     visits: 0,
     lastVisit: null,
     mark,

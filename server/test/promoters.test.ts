@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 import {expect, test} from 'vitest';
+import {buyTickets, connectGateway} from '../../test/support/checkout';
 import {arrive, send, undo} from '../../test/support/operations';
 import {addEntry, addEvent, addTicket} from '../../test/support/rows';
 import {FRIDAY, friday, SATURDAY, saturday} from '../../test/support/times';
@@ -149,8 +150,15 @@ test('62 arrivals at 5 is 310, and refunded tickets and undone arrivals earn not
   const event = await addEvent(club);
   await addEvent(club, {status: 'draft'});
   await addTicket(club, event);
-  for (const status of ['valid', 'valid', 'refunded', 'void'])
-    await addTicket(club, event, {status, promoterMemberId: id});
+  await connectGateway(club);
+  await buyTickets(server, event, {quantity: 4, promoter: id});
+  const [refunded, voided] = (await club.rows('tickets')).filter(
+    ticket => ticket.orderId,
+  );
+  await owner.post(`/tickets/${refunded.id}/refund`, {
+    reason: 'Could not come',
+  });
+  await owner.post(`/tickets/${voided.id}/void`);
   expect(await promoter.get(`/promoters/payouts.csv?${WEEKEND}`)).toContain(
     `Pia,${FRIDAY},70,62,5.00,2,2.00,314.00`,
   );

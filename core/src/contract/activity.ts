@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {ROLES} from '../permissions';
 import {checkInSource, promotionKind} from './enums';
-import {page} from './fields';
+import {after, page} from './fields';
 import {route} from './route';
 
 const of = <const Kind extends string, Shape extends z.ZodRawShape>(
@@ -15,7 +15,7 @@ const role = z.enum(ROLES);
 const drawer = {memberName: text, night: text};
 
 /** The log can never be edited, so it holds no guest's details. */
-export const activityDetail = z.discriminatedUnion('kind', [
+const activityDetail = z.discriminatedUnion('kind', [
   of('refund', {saleId: text, amountCents: number}),
   of('void', {ticketId: text, eventName: text}),
   of('comp_tickets', {eventName: text, count: number}),
@@ -117,7 +117,7 @@ export const activityRoutes = {
     path: '/activity',
     summary: 'List who changed money, prices or access, newest first',
     access: 'reports.read',
-    query: z.object({group: activityGroup.optional(), after: text.optional()}),
+    query: z.object({group: activityGroup.optional(), after}),
     response: page(activity),
   }),
 };

@@ -1,16 +1,16 @@
 import {z} from 'zod';
 import {largeSets} from './doorRows';
-import {amount, byId, id, text} from './fields';
+import {amount, byId, id, localId, text} from './fields';
 import {saleItem} from './operations';
 import {route} from './route';
 
 const newCardSale = z.object({
-  localId: id.describe("The Sale's id. Sent twice, it charges once."),
+  localId,
   item: saleItem,
   promotionId: id.nullish(),
   replaces: id
     .nullish()
-    .describe('An earlier card for this charge, whose result never came.'),
+    .describe('The first card for this charge whose result never came.'),
   amountCents: amount
     .min(1, 'tooSmall')
     .describe("What the screen shows. Any other than the server's is a 409."),

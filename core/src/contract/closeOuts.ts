@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {amount, done, id, night, note} from './fields';
+import {amount, done, id, localId, night, note} from './fields';
 import {route} from './route';
 
 const text = z.string();
@@ -59,9 +59,7 @@ const drawerKey = z.object({night, memberId: id});
 export type DrawerKey = z.infer<typeof drawerKey>;
 
 const newDrop = z.object({
-  localId: id.describe(
-    'Becomes the id, so that sending it again adds no second drop.',
-  ),
+  localId,
   amountCents: amount.min(1, 'tooSmall'),
 });
 export type NewDrop = z.infer<typeof newDrop>;

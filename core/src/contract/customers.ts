@@ -1,6 +1,15 @@
 import {z} from 'zod';
 import {reservationStatus, ticketStatus} from './enums';
-import {byId, done, night, page, text, typedPhone} from './fields';
+import {
+  after,
+  byId,
+  done,
+  night,
+  page,
+  search,
+  text,
+  typedPhone,
+} from './fields';
 import {route} from './route';
 
 const markKind = z.enum(['banned', 'vip'], 'required');
@@ -15,6 +24,7 @@ export type CustomerMark = z.infer<typeof customerMark>;
 
 const customer = z.object({
   id: z.string(),
+  venueId: z.string(),
   name: z.string(),
   phone: z.string().nullable(),
   visits: z.int(),
@@ -51,10 +61,8 @@ const historyItem = z.discriminatedUnion('source', [
 ]);
 export type HistoryItem = z.infer<typeof historyItem>;
 
-const after = z.string().optional();
-
 const customerSearch = z.object({
-  search: text(100).optional(),
+  search,
   mark: markKind.optional(),
   after,
 });

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {night} from './fields';
+import {onNight} from './fields';
 import {arrivalsByTime, revenueByType} from './reports';
 import {route} from './route';
 
@@ -58,7 +58,7 @@ export const dashboardRoutes = {
     path: '/dashboard',
     summary: "Read a night's figures",
     access: 'reports.read',
-    query: z.object({night: night.optional().describe('Left out, tonight.')}),
+    query: onNight,
     response: dashboard,
   }),
 };

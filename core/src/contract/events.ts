@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {toMillis} from '../nights';
 import {eventStatus} from './enums';
 import {
+  after,
   amount,
   byId,
   done,
@@ -10,6 +11,7 @@ import {
   name,
   night,
   page,
+  search,
   text,
   wholeNumber,
 } from './fields';
@@ -46,6 +48,7 @@ export type TicketType = z.infer<typeof ticketType>;
 
 const venueEvent = z.object({
   id: z.string(),
+  venueId: z.string(),
   name: z.string(),
   description: z.string(),
   night: z.string(),
@@ -109,9 +112,7 @@ export type NewEvent = z.infer<typeof newEvent>;
 export const eventGroup = z.enum(['upcoming', 'past', 'draft'], 'invalid');
 export type EventGroup = z.infer<typeof eventGroup>;
 
-const eventQuery = z
-  .object({group: eventGroup, search: text(120), after: text(400)})
-  .partial();
+const eventQuery = z.object({group: eventGroup.optional(), search, after});
 export type EventQuery = z.infer<typeof eventQuery>;
 
 const oneEvent = {

@@ -44,7 +44,18 @@ export const email = text(254).toLowerCase().pipe(z.email('email'));
 /** As typed. The server reads it with the venue's country. */
 export const typedPhone = text(40);
 
+export const localId = id.describe(
+  'Becomes the id, so that sending it again adds no second one.',
+);
+
+export const onNight = z.object({
+  night: night.optional().describe('Left out, tonight.'),
+});
+
+export const search = text(254).optional();
+
 export const PAGE_SIZE = 50;
+export const after = text(4000).optional();
 export const page = <Item extends z.ZodType>(item: Item) =>
   z.object({
     items: z.array(item),

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {byId, done, night, page} from './fields';
+import {after, byId, done, night, page} from './fields';
 import {refusal} from './operations';
 import {route} from './route';
 
@@ -62,7 +62,7 @@ export const flagRoutes = {
       status: z.enum(['open', 'handled']).default('open'),
       from: night.optional(),
       to: night.optional(),
-      after: z.string().optional(),
+      after,
     }),
     response: page(flag),
   }),

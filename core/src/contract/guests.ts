@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {customerMark} from './customers';
 import {entryStatus} from './enums';
 import {
+  after,
   byId,
   clockTime,
   done,
@@ -9,6 +10,7 @@ import {
   name,
   night,
   note,
+  onNight,
   page,
   partySize,
   text,
@@ -58,17 +60,13 @@ const newEntry = entryChanges.extend({
 });
 export type NewEntry = z.infer<typeof newEntry>;
 
-const onNight = z.object({
-  night: night.optional().describe('Left out, tonight.'),
-});
-
 export const LIST_FILTERS = ['all', 'awaited', 'arrived', 'allTime'] as const;
 export type ListFilter = (typeof LIST_FILTERS)[number];
 
 const listQuery = onNight.extend({
   q: text(120).optional(),
   show: z.enum(LIST_FILTERS).default('all'),
-  after: text(4000).optional(),
+  after,
 });
 export type ListQuery = z.infer<typeof listQuery>;
 

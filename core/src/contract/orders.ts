@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {byId, done, email, id, name, typedPhone, wholeNumber} from './fields';
 import {route} from './route';
 
-export const MAX_COMP_TICKETS = 50;
+const MAX_COMP_TICKETS = 50;
 
 const optionalEmail = z.union([email, z.literal('')], 'email').nullish();
 

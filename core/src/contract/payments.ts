@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {MAX_PASSWORD_LENGTH} from './accounts';
+import {password} from './accounts';
 import {done, id, text} from './fields';
 import {route} from './route';
 
@@ -18,12 +18,7 @@ const paymentOptions = z.object({
 });
 export type PaymentOptions = z.infer<typeof paymentOptions>;
 
-export const withPassword = z.object({
-  password: z
-    .string('required')
-    .min(1, 'required')
-    .max(MAX_PASSWORD_LENGTH, 'tooLong'),
-});
+export const withPassword = z.object({password});
 
 // Both travel in HTTP headers.
 const credential = text(500)

@@ -6,7 +6,7 @@ import {
   byId,
   clockTime,
   done,
-  id,
+  localId,
   MAX_PARTY_SIZE,
   name,
   night,
@@ -73,9 +73,7 @@ const MAX_VALUE = {percent: 100, fixed: MAX_AMOUNT, free_heads: MAX_PARTY_SIZE};
 export const newPromotion = promotionFields
   .extend({
     maxUses: promotionFields.shape.maxUses.default(null),
-    localId: id
-      .optional()
-      .describe('Becomes the id, so that sending it again adds no second one.'),
+    localId: localId.optional(),
   })
   .refine(({kind, value}) => value <= MAX_VALUE[kind], {
     path: ['value'],

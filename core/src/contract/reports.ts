@@ -25,7 +25,6 @@ const takings = z.object({
 export type Takings = z.infer<typeof takings>;
 
 export const revenueByType = z.record(saleKind, takings);
-export type RevenueByType = z.infer<typeof revenueByType>;
 
 /** `terminal` is a card on the venue's own terminal, confirmed by staff. */
 export const tender = z.enum(['cash', 'card', 'terminal']);

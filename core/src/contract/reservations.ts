@@ -4,16 +4,19 @@ import {DEFAULT_HOLD_MINUTES} from '../reservations';
 import {customerMark} from './customers';
 import {reservationStatus} from './enums';
 import {
+  after,
   amount,
   byId,
   clockTime,
   id,
+  localId,
   name,
   night,
   note,
+  onNight,
   page,
   partySize,
-  text,
+  search,
   typedPhone,
   wholeNumber,
 } from './fields';
@@ -22,6 +25,7 @@ import {table} from './tables';
 
 const reservation = z.object({
   id: z.string(),
+  venueId: z.string(),
   version: z.int(),
   night: z.string(),
   time: z.string(),
@@ -101,7 +105,7 @@ const newReservation = someFields.extend({
   partySize,
   night,
   time: clockTime,
-  localId: id.optional().describe('Makes it safe to send again.'),
+  localId: localId.optional(),
 });
 export type NewReservation = z.infer<typeof newReservation>;
 
@@ -121,15 +125,11 @@ export const reservationFilter = z.enum([
 ]);
 export type ReservationFilter = z.infer<typeof reservationFilter>;
 
-const ofNight = z.object({
-  night: night.optional().describe('Left out, tonight.'),
-});
-
-const reservationSearch = ofNight.extend({
-  search: text(100).optional().describe('Also looks through later nights.'),
+const reservationSearch = onNight.extend({
+  search: search.describe('Also looks through later nights.'),
   filter: reservationFilter.default('all'),
   serverMemberId: id.optional(),
-  after: z.string().optional(),
+  after,
 });
 export type ReservationSearch = z.infer<typeof reservationSearch>;
 
@@ -147,7 +147,7 @@ export const reservationRoutes = {
     path: '/reservations/snapshot',
     summary: "Total a night's reservations. A server gets their own",
     access: 'reservations.read',
-    query: ofNight,
+    query: onNight,
     response: snapshot,
   }),
   board: route({
@@ -155,7 +155,7 @@ export const reservationRoutes = {
     path: '/reservations/board',
     summary: 'List the tables, each with the reservations that hold it',
     access: 'reservations.all',
-    query: ofNight,
+    query: onNight,
     response: z.array(boardTable),
   }),
   read: route({

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {paymentMethod, saleKind, saleStatus} from './enums';
-import {byId, id, night, page, text} from './fields';
+import {after, byId, id, onNight, page, search} from './fields';
 import {refundStatus} from './refunds';
 import {route} from './route';
 
@@ -56,9 +56,9 @@ const saleFilters = z
 export type SaleFilters = z.infer<typeof saleFilters>;
 
 const saleQuery = saleFilters.extend({
-  night: night.optional().describe('Left out, tonight.'),
-  search: text(100).optional().describe('The start of a receipt number.'),
-  after: text(400).optional(),
+  ...onNight.shape,
+  search: search.describe('The start of a receipt number.'),
+  after,
 });
 export type SaleQuery = z.infer<typeof saleQuery>;
 

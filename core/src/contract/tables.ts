@@ -5,6 +5,7 @@ import {route} from './route';
 
 export const table = z.object({
   id: z.string(),
+  venueId: z.string(),
   label: z.string(),
   capacity: z.int(),
   section: z.string(),

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {eventStatus, ticketStatus} from './enums';
-import {byId, page, text} from './fields';
+import {after, byId, page, search} from './fields';
 import {route} from './route';
 import {saleDetail} from './sales';
 
@@ -37,15 +37,13 @@ const ticketDetail = ticket.extend({
 });
 export type TicketDetail = z.infer<typeof ticketDetail>;
 
-const ticketQuery = z
-  .object({
-    search: text(254).describe(
-      'Part of a name or number, or a whole e-mail address or code.',
-    ),
-    status: ticketStatus,
-    after: text(400),
-  })
-  .partial();
+const ticketQuery = z.object({
+  search: search.describe(
+    'Part of a name or number, or a whole e-mail address or code.',
+  ),
+  status: ticketStatus.optional(),
+  after,
+});
 export type TicketQuery = z.infer<typeof ticketQuery>;
 
 export const ticketRoutes = {

@@ -1,5 +1,5 @@
 /** Which events a door was asked about, and which of them it admits. */
-export type EventChoice = {offered: string[]; admitted: string[]};
+type EventChoice = {offered: string[]; admitted: string[]};
 
 /**
  * The events that a door admits, of those that pass now. Null when it must be

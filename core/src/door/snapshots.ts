@@ -1,5 +1,6 @@
 import {sumBy} from 'es-toolkit';
 import {isListedOn} from '../arrivals';
+import {GIVEN_UP} from '../reservations';
 import type {Book} from './Book';
 
 export const listTotals = (book: Book, night: string) => {
@@ -10,12 +11,11 @@ export const listTotals = (book: Book, night: string) => {
   };
 };
 
-/** A party that gave its table up is in no total. */
 export const reservationTotals = (book: Book, night: string) => {
   const booked = book.reservations
     .all()
     .filter(row => row.night === night)
-    .filter(({status}) => status !== 'cancelled' && status !== 'no_show');
+    .filter(({status}) => !GIVEN_UP.includes(status));
   return {
     count: booked.length,
     covers: sumBy(booked, row => row.partySize),

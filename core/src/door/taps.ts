@@ -7,7 +7,7 @@ import {coverInForce} from './offers';
 const JUST_NOW_MS = 5 * MINUTE_MS;
 
 /** A head that this phone counted and has not charged. */
-export type Tap = {gender: Gender; at: number};
+type Tap = {gender: Gender; at: number};
 export type Heads = Record<Gender, number>;
 
 const recent = (taps: Tap[], now: number) =>

@@ -1,6 +1,7 @@
 import type {ScannedTicket} from '../contract/door';
 import type {DoorEvent, DoorTicket} from '../contract/doorRows';
 import type {OperationOf, Refusal} from '../contract/operations';
+import {hasEnded} from '../eventStates';
 import {nightOf, toMillis, type Instant} from '../nights';
 import {candidateHashes} from '../ticketCodes';
 import type {Book} from './Book';
@@ -17,7 +18,7 @@ const eventRefusal = (
 ) => {
   if (!event || event.status === 'draft') return 'wrong_event';
   if (event.status === 'cancelled') return 'event_cancelled';
-  if (toMillis(event.endsAt) <= toMillis(at)) return 'event_ended';
+  if (hasEnded(event, at)) return 'event_ended';
   return event.night > nightOf(at, book.venue) ? 'wrong_event' : undefined;
 };
 

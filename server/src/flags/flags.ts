@@ -4,16 +4,19 @@ import type {ParsedInput} from '@ropeline/core/contract/route';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
+import {lookUpFrom} from '../db/lookUp';
 import {afterKey, PAGE_LIMIT, toPage} from '../db/pages';
 import {found} from '../http/errors';
 import type {Services} from '../services';
 
-const nameIn = (table: string, column = 'name') =>
-  `(select ${column} from ${table} where venue_id = flags.venue_id and id = flags.ref_id)`;
-
-const subject = sql.raw<string | null>(
-  `nullif(coalesce(${[nameIn('tickets', 'buyer_name'), ...['guest_entries', 'reservations', 'promotions', 'ticket_types'].map(table => nameIn(table))].join(', ')}), '')`,
-);
+const lookUp = lookUpFrom('flags');
+const names = [
+  lookUp('tickets', 'buyerName', 'refId'),
+  ...['guestEntries', 'reservations', 'promotions', 'ticketTypes'].map(table =>
+    lookUp(table, 'name', 'refId'),
+  ),
+];
+const subject = sql<string | null>`nullif(coalesce(${sql.join(names)}), '')`;
 
 const firstMemberName = sql<
   string | null

@@ -16,7 +16,7 @@ export type Charge = Money & {
   payUrl?: string | null;
 };
 
-export type RefundRequest = Money & {id: string; chargeId: string};
+type RefundRequest = Money & {id: string; chargeId: string};
 
 export type Refund = Money & {
   id: string;

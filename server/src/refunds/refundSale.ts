@@ -4,6 +4,7 @@ import type {Db} from '../db/database';
 import {conflict, found} from '../http/errors';
 import {waitBriefly} from '../payments/pacing';
 import type {Services} from '../services';
+import {findMember} from '../staff/members';
 import {changeVenue} from '../venues/lock';
 import {beginRefunds} from './beginRefunds';
 import {settleRefund} from './settleRefund';
@@ -18,16 +19,6 @@ const findSale = async (db: Db, venueId: string, id: string) =>
       .executeTakeFirst(),
   );
 
-const findDrawer = async (db: Db, venueId: string, memberId: string) =>
-  found(
-    await db
-      .selectFrom('members')
-      .select('id')
-      .where('venueId', '=', venueId)
-      .where('id', '=', memberId)
-      .executeTakeFirst(),
-  );
-
 export const refundSale = async (
   services: Services,
   {venue, member, now}: Actor,
@@ -35,7 +26,7 @@ export const refundSale = async (
   {reason, drawerMemberId}: NewRefund,
 ): Promise<RefundResult> => {
   const {db} = services;
-  const drawer = await findDrawer(db, venue.id, drawerMemberId ?? member.id);
+  const drawer = await findMember(db, venue.id, drawerMemberId ?? member.id);
   await changeVenue(services, venue.id, async trx => {
     const sale = await findSale(trx, venue.id, saleId);
     if (sale.status === 'refunded' || sale.refundStatus === 'pending') return;

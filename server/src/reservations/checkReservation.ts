@@ -10,8 +10,8 @@ import {statusesOpenTo, type Hold} from '@ropeline/core/reservations';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
-import {conflict, found} from '../http/errors';
-import {membersOf} from '../staff/members';
+import {conflict} from '../http/errors';
+import {findMember} from '../staff/members';
 import {findTable} from '../tables/tables';
 import {ACTIVE_STATUSES} from './statuses';
 
@@ -81,11 +81,7 @@ const assertTableIsFree = async (
 };
 
 const assertCanServe = async (trx: Db, {venue}: Actor, memberId: string) => {
-  const {displayName, role, active} = found(
-    await membersOf(trx, venue.id)
-      .where('members.id', '=', memberId)
-      .executeTakeFirst(),
-  );
+  const {displayName, role, active} = await findMember(trx, venue.id, memberId);
   if (!active || !can(role, 'reservations.read'))
     throw conflict(
       'not_a_server',

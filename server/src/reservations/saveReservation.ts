@@ -49,7 +49,7 @@ export const addReservation = (
     const earlier =
       localId &&
       (await reservationsSeenBy(trx, actor)
-        .where('r.localId', '=', localId)
+        .where('r.id', '=', localId)
         .executeTakeFirst());
     if (earlier) {
       if (changedFields(earlier, draft).length === 0) return earlier;
@@ -65,8 +65,8 @@ export const addReservation = (
       .values({
         ...columnsOf(draft),
         ...(await matchCustomer(trx, venue.id, person)),
+        id: localId,
         venueId: venue.id,
-        localId,
         createdAt: now,
       })
       .returning('id')

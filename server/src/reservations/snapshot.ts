@@ -1,10 +1,11 @@
 import type {ReservationSnapshot} from '@ropeline/core/contract/reservations';
+import {GIVEN_UP} from '@ropeline/core/reservations';
 import type {Db} from '../db/database';
 import {runPrepared} from '../db/prepared';
 import {found} from '../http/errors';
 
-/** An SQL list. These gave their table up, so no total includes them. */
-export const UNCOUNTED_STATUSES = "('cancelled', 'no_show')";
+/** As an SQL list. */
+export const UNCOUNTED_STATUSES = `('${GIVEN_UP.join("', '")}')`;
 
 const SNAPSHOT = `
   with booked as (

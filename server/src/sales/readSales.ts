@@ -5,15 +5,11 @@ import {can} from '@ropeline/core/permissions';
 import {sql, type SqlBool} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
+import {lookUpFrom} from '../db/lookUp';
 import {afterKey, PAGE_LIMIT, toPage} from '../db/pages';
 import {found} from '../http/errors';
 
-// Names are read in subqueries, which run only for the rows of the page.
-const lookUp = (table: string, column: string, key: string) =>
-  sql<string | null>`(
-    select ${sql.ref(column)} from ${sql.table(table)}
-    where venue_id = sales.venue_id and id = ${sql.ref(`sales.${key}`)}
-  )`;
+const lookUp = lookUpFrom('sales');
 
 const salesSeenBy = (db: Db, {venue, member}: Actor) =>
   db

@@ -16,6 +16,13 @@ export const membersOf = (db: Db, venueId: string) =>
     .where('venueId', '=', venueId)
     .orderBy('displayName');
 
+export const findMember = async (db: Db, venueId: string, id: string) =>
+  found(
+    await membersOf(db, venueId)
+      .where('members.id', '=', id)
+      .executeTakeFirst(),
+  );
+
 export const assertManages = ({member}: Actor, role: Role) => {
   if (!canManageRole(member.role, role))
     throw forbidden('Only an owner can manage owners and managers.');
@@ -57,11 +64,7 @@ export const editMember = async (
 ) => {
   const venueId = actor.venue.id;
   const edited = await changeVenue(services, venueId, async trx => {
-    const before = found(
-      await membersOf(trx, venueId)
-        .where('members.id', '=', id)
-        .executeTakeFirst(),
-    );
+    const before = await findMember(trx, venueId, id);
     const after = {...before, ...changes};
     const {role, active, displayName} = after;
     assertManages(actor, before.role);
