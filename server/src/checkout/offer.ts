@@ -30,14 +30,15 @@ export const PUBLIC_EVENT = `
 
 const READ = `
   select ${PUBLIC_EVENT} as event, v.payment_account_id as account_id,
-    (select id from members where venue_id = v.id and id = $2 and active) as promoter_id,
+    (select id from members
+    where venue_id = v.id and id = $2 and active and role = 'promoter') as promoter_id,
     (select coalesce(json_agg(json_build_object('id', t.id, 'name', t.name,
         'priceCents', t.price_cents, 'saleStart', iso(t.sale_start), 'saleEnd', iso(t.sale_end),
         'unsold', t.quantity - t.sold_count,
         'held', (select coalesce(sum(h.quantity), 0) from ticket_holds h
           where h.ticket_type_id = t.id and h.expires_at > $3)
       ) order by t.position, t.id), '[]')
-      from ticket_types t where t.event_id = e.id) as types
+      from ticket_types t where t.event_id = e.id and not t.removed) as types
   from events e join venues v on v.id = e.venue_id
   where e.id = $1 and e.status <> 'draft'`;
 

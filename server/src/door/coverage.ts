@@ -30,7 +30,7 @@ export const COVERED: Record<SetName, string> = {
   paidHeads: `member_id is not null and ticket_type_id is null and ${IN_NIGHTS}`,
   sales: `member_id = (select member_id from scope) and ${IN_NIGHTS}`,
   events: inEvents('id'),
-  ticketTypes: inEvents('event_id'),
+  ticketTypes: `not removed and ${inEvents('event_id')}`,
   reservations: IN_NIGHTS,
   tables: 'true',
   schedules:

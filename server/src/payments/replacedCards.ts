@@ -1,9 +1,18 @@
+import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {beginRefunds} from '../refunds/beginRefunds';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
 import {abandonCard, type SaleKey} from './abandonedCards';
 import {readVenue} from './readVenue';
+
+// Every later try at one charge names its first unanswered card. Of those
+// tries, the cash stands, or else the last card.
+const REPLACES = sql<boolean>`(
+  card.id = later.replaces_sale_id
+  or card.replaces_sale_id = later.replaces_sale_id
+    and (later.method = 'cash' or later.created_at > card.created_at)
+)`;
 
 /** Card Sales that still stand, although the same member was paid again in their place. */
 export const replacedCards = (db: Db) =>
@@ -12,7 +21,7 @@ export const replacedCards = (db: Db) =>
     .innerJoin('sales as card', join =>
       join
         .onRef('card.venueId', '=', 'later.venueId')
-        .onRef('card.id', '=', 'later.replacesSaleId')
+        .on(REPLACES)
         .onRef('card.memberId', '=', 'later.memberId'),
     )
     .selectAll('card')

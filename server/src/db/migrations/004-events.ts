@@ -29,6 +29,8 @@ create table ticket_types (
   sold_count int not null default 0,
   sale_start timestamptz,
   sale_end timestamptz check (sale_end > sale_start),
+  -- Never deleted: an offline door may still be selling it.
+  removed boolean not null default false,
   unique (venue_id, id),
   unique (event_id, id),
   foreign key (venue_id, event_id) references events (venue_id, id) on delete cascade

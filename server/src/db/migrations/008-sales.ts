@@ -94,6 +94,16 @@ end $$;
 create trigger count_settled after update on sales for each row
   when (new.status <> old.status) execute function count_settled_sale();
 
+create function move_spend() returns trigger language plpgsql as $$
+begin
+  update customers set spend_cents = spend_cents
+    + case id when new.customer_id then new.amount_cents else -new.amount_cents end
+  where venue_id = new.venue_id and id in (old.customer_id, new.customer_id);
+  return null;
+end $$;
+create trigger move_spend after update of customer_id on sales for each row
+  when (new.customer_id <> old.customer_id and old.status = 'paid') execute function move_spend();
+
 create trigger tally_new after insert on sales referencing new table as added
   for each statement execute function tally_new_sales();
 create trigger tally_settled after update on sales for each row

@@ -32,6 +32,14 @@ create index on orders (created_at) where status <> 'issued' and buyer_email is 
 create index on orders (mail_due_at) where mail_due_at is not null;
 create index on orders (customer_id) where customer_id is not null;
 
+-- Stands until each of a cancelled event's orders has had the news.
+create table event_cancellations (
+  venue_id uuid not null,
+  event_id uuid primary key,
+  after_submission text not null default '',
+  foreign key (venue_id, event_id) references events (venue_id, id)
+);
+
 alter table tickets add foreign key (venue_id, order_id) references orders (venue_id, id);
 alter table charges add foreign key (venue_id, order_id) references orders (venue_id, id);
 `;

@@ -21,6 +21,7 @@ export type EventTables = {
     soldCount: GeneratedAlways<number>;
     saleStart: Timestamp | null;
     saleEnd: Timestamp | null;
+    removed: Generated<boolean>;
   };
   ticketHolds: {
     venueId: string;

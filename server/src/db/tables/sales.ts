@@ -70,6 +70,11 @@ export type SaleTables = {
     memberId: string;
     afterSaleId: string | null;
   };
+  eventCancellations: {
+    venueId: string;
+    eventId: string;
+    afterSubmission: Generated<string>;
+  };
   orders: VenueRow & {
     eventId: string;
     submission: string;
