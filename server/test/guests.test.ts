@@ -80,8 +80,10 @@ test('pages hold every entry once and in order, and search finds names and numbe
   expect(seen).toEqual(all);
 
   await add(club.owner, 'Łukasz Díaz', {phone: '(212) 555-0142'});
-  for (const q of ['diaz lukasz', '0142'])
-    expect(await names(club.owner, `q=${q}`)).toEqual(['Łukasz Díaz']);
+  for (const search of ['diaz lukasz', '0142'])
+    expect(await names(club.owner, `search=${search}`)).toEqual([
+      'Łukasz Díaz',
+    ]);
 });
 
 test('customers match on the number alone, and their marks show on the list', async () => {
@@ -106,7 +108,9 @@ test('customers match on the number alone, and their marks show on the list', as
     reason: 'Fight',
     lastNight: FRIDAY,
   });
-  expect(await list(owner, 'q=ann')).toMatchObject([{mark: {kind: 'banned'}}]);
+  expect(await list(owner, 'search=ann')).toMatchObject([
+    {mark: {kind: 'banned'}},
+  ]);
   expect(await list(owner, `night=${SATURDAY}`)).toMatchObject([{mark: null}]);
 
   expect(
@@ -134,8 +138,8 @@ test('a party that has arrived cannot shrink below them, move or be removed', as
 test('a resent party is added once, and a removed one leaves the list and its totals', async () => {
   const club = await openVenue(server);
   const id = randomUUID();
-  await Promise.all(range(3).map(() => add(club.owner, 'Ada', {id})));
-  await add(club.owner, 'Ada King', {id});
+  await Promise.all(range(3).map(() => add(club.owner, 'Ada', {localId: id})));
+  await add(club.owner, 'Ada King', {localId: id});
   expect(await names(club.owner)).toEqual(['Ada King']);
 
   await club.owner.delete(`/guest-list/${id}`);

@@ -67,7 +67,7 @@ test('a promoter reaches only their own entries, and learns nothing from a numbe
     ['GET', `/guest-list/${other.id}`],
     ['PATCH', `/guest-list/${other.id}`, {}],
     ['DELETE', `/guest-list/${other.id}`],
-    ['POST', '/guest-list', {id: other.id, name: 'Guest'}],
+    ['POST', '/guest-list', {localId: other.id, name: 'Guest'}],
     ['POST', '/guest-list', {promoterMemberId: rival.member.id, name: 'Guest'}],
     ['GET', `/promoters/${rival.member.id}`],
   ])

@@ -60,7 +60,7 @@ test('a promoter works within their terms, and 62 arrivals at 5 pay 310', async 
   });
 
   await test.step('arrivals earn, and each event has their link', async () => {
-    const {items} = await club.owner.get('/guest-list?q=coach');
+    const {items} = await club.owner.get('/guest-list?search=coach');
     await send(club.owner, arrive(items[0], 62));
     await expect(group(page, 'Coach Party')).toContainText('62/65');
     await expect(tile(office, 'Payout')).toContainText('$310.00');

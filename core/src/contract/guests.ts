@@ -7,13 +7,14 @@ import {
   clockTime,
   done,
   id,
+  localId,
   name,
   night,
   note,
   onNight,
   page,
   partySize,
-  text,
+  search,
   typedPhone,
 } from './fields';
 import {route} from './route';
@@ -55,7 +56,7 @@ const entryChanges = entryFields.partial();
 export type EntryChanges = z.infer<typeof entryChanges>;
 
 const newEntry = entryChanges.extend({
-  id: id.optional().describe('Sending the same id again edits that entry.'),
+  localId: localId.optional(),
   name,
 });
 export type NewEntry = z.infer<typeof newEntry>;
@@ -64,7 +65,7 @@ export const LIST_FILTERS = ['all', 'awaited', 'arrived', 'allTime'] as const;
 export type ListFilter = (typeof LIST_FILTERS)[number];
 
 const listQuery = onNight.extend({
-  q: text(120).optional(),
+  search,
   show: z.enum(LIST_FILTERS).default('all'),
   after,
 });

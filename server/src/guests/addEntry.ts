@@ -14,7 +14,7 @@ const PLAIN_PARTY = {partySize: 1, comp: false, compUntil: null, note: ''};
 export const addEntry = async (
   services: Services,
   actor: Actor,
-  {id = randomUUID(), ...fields}: NewEntry,
+  {localId: id = randomUUID(), ...fields}: NewEntry,
 ) => {
   const {venue, now} = actor;
   const {

@@ -76,7 +76,7 @@ export const readEntry = async (
 export const listEntries = async (
   db: Db,
   actor: Actor,
-  {night = nightOf(actor.now, actor.venue), q, show, after}: ListQuery,
+  {night = nightOf(actor.now, actor.venue), search, show, after}: ListQuery,
 ) => {
   const filters: Record<ListFilter, RawBuilder<unknown>> = {
     all: sql`true`,
@@ -90,7 +90,7 @@ export const listEntries = async (
   const pageOf = (part: RawBuilder<unknown>) => sql`(
     select e.id from guest_entries e
     where ${part} and ${visibleTo(actor)} and ${filters[show]}
-      and ${matchesQuery('e.search_text', q)}
+      and ${matchesQuery('e.search_text', search)}
       and ${afterKey(after, {'e.search_text': searchKey, 'e.id': idField}, 'asc')}
     order by e.night, e.search_text, e.id limit ${PAGE_LIMIT})`;
 

@@ -45,12 +45,14 @@ export const EntryList = ({
   const isVenueStaff = useCan('guests.all');
   const [search, setSearch] = useState('');
   const [show, setShow] = useState<ListFilter>('all');
-  const q = useDebounced(search.trim());
-  const entries = useGuestEntriesInfiniteQuery({query: {night, q, show}});
+  const sought = useDebounced(search.trim());
+  const entries = useGuestEntriesInfiniteQuery({
+    query: {night, search: sought, show},
+  });
   const {currentData: totals} = useGuestSnapshotQuery({query: {night}});
   const isBlank = totals?.parties === 0 && search === '' && show === 'all';
 
-  const empty = q ? (
+  const empty = sought ? (
     <NoMatches />
   ) : (
     <EmptyState

@@ -52,7 +52,7 @@ export const useEntryForm = ({entry, night, onDone}: EntryFormProps) => {
         await edit({params: {id: entry.id}, body}).unwrap();
         toast.success(t('common.saved'));
       } else {
-        await add({body: {...values, id: newId}}).unwrap();
+        await add({body: {...values, localId: newId}}).unwrap();
         toast.success(t('guests.added', {name: values.name}));
       }
       onDone();

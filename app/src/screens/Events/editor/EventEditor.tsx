@@ -35,6 +35,7 @@ export const EventEditor = ({event}: Props) => {
   const [edit] = useEditEventMutation();
   const schema = useMemo(() => eventFormFor(venue), [venue]);
   const [opened] = useState(() => event && valuesOf(event, venue));
+  const [ticketTypesVersion] = useState(event?.ticketTypesVersion);
 
   const form = useSchemaForm({
     schema,
@@ -57,7 +58,10 @@ export const EventEditor = ({event}: Props) => {
       const changes = omitBy(body, (value, key) =>
         isEqual(value, before?.[key]),
       );
-      await edit({params: {id: event.id}, body: changes}).unwrap();
+      await edit({
+        params: {id: event.id},
+        body: {...changes, ticketTypesVersion},
+      }).unwrap();
       toast.success(t('common.saved'));
       go.back();
     },
