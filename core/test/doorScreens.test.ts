@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import {Book} from '../src/door/Book';
 import {admittedEventIds} from '../src/door/eventChoice';
 import {usablePromotions, walkUpTypes} from '../src/door/offers';
+import {headsDue} from '../src/door/parties';
 import {newSightings} from '../src/door/sightings';
 import {listTotals, reservationTotals} from '../src/door/snapshots';
 import {headsToCharge, withoutHeads, withTap} from '../src/door/taps';
@@ -14,18 +15,16 @@ const friday = time => instantInNight(FRIDAY, time, venue).getTime();
 const withIds = rows =>
   rows.map((row, index) => ({id: `row ${index}`, ...row}));
 
-const covered = new Book({
-  venue,
-  schedules: withIds([
-    {
-      daysOfWeek: [5],
-      specificDate: null,
-      fromTime: '22:00',
-      toTime: '02:00',
-      appliesTo: 'both',
-    },
-  ]),
-});
+const fridayCover = {
+  daysOfWeek: [5],
+  specificDate: null,
+  fromTime: '22:00',
+  toTime: '02:00',
+  appliesTo: 'both',
+  priceMenCents: 2000,
+  priceWomenCents: 0,
+};
+const covered = new Book({venue, schedules: withIds([fridayCover])});
 const tapped = (...taps) =>
   taps
     .map(([gender, time]) => ({gender, at: friday(time)}))
@@ -57,6 +56,27 @@ test('Charge leaves out heads from long ago, and from before the cover applied',
     men: 0,
     women: 0,
   });
+});
+
+test('a party owes only for the heads that came while a cover applied', () => {
+  const entry = {id: 'entry', comp: false, compUntil: null};
+  const book = new Book({
+    venue,
+    schedules: withIds([
+      {...fridayCover, fromTime: '21:00', toTime: '22:00', priceMenCents: 0},
+      fridayCover,
+    ]),
+    checkIns: withIds(
+      ['20:30', '21:30', '22:30', '02:30'].map((time, index) => ({
+        source: 'guest_list',
+        refId: entry.id,
+        night: FRIDAY,
+        at: friday(time),
+        count: 2 ** index,
+      })),
+    ),
+  });
+  expect(headsDue(book, entry, FRIDAY)).toBe(4);
 });
 
 test('a door is asked about its events only when there is a new choice', () => {

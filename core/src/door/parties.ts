@@ -9,6 +9,7 @@ import {minutesIntoNight, nightOf, type Instant} from '../nights';
 import {matchesSearch, searchTerms} from '../search';
 import type {Book} from './Book';
 import {checkInsOf, isUndoable} from './checkIns';
+import {coverInForce} from './offers';
 import {admittingEvents} from './verdicts';
 
 /** Anyone who can be found at the door and swiped in. */
@@ -88,13 +89,18 @@ export const markOf = (
     : undefined;
 };
 
-/** Heads that came in outside their comp and are not yet paid for. */
+const costsCover = (book: Book, at: Instant) => {
+  const cover = coverInForce(book, 'guest_list', at);
+  return cover !== undefined && cover.priceMenCents + cover.priceWomenCents > 0;
+};
+
+/** Heads that came in under a cover and outside their comp, and are not yet paid for. */
 export const headsDue = (book: Book, entry: DoorEntry, night: string) => {
   const paying = checkInsOf(book, {
     source: 'guest_list',
     refId: entry.id,
     night,
-  }).filter(({at}) => !isFreeAt(entry, at, book.venue));
+  }).filter(({at}) => costsCover(book, at) && !isFreeAt(entry, at, book.venue));
   const paid = book.paidHeads
     .inGroup(entry.id)
     .filter(cover => cover.night === night);
