@@ -30,7 +30,6 @@ import {
   button,
   expectAccessible,
   field,
-  fillIn,
   group,
   heading,
   signIn,

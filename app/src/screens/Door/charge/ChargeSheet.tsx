@@ -8,7 +8,7 @@ import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {useNow} from '../../../store/clock';
 import {CardPayment} from '../../Payments/CardPayment';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 import {PayButtons} from './PayButtons';
 import {PromotionPicker} from './PromotionPicker';
 import {Total} from './Total';
@@ -38,7 +38,7 @@ export const ChargeSheet = ({
   ...given
 }: Props) => {
   const {t} = useTranslation();
-  const {book} = useHub();
+  const book = useLiveBook();
   const [promotionId, setPromotionId] = useState(given.promotionId ?? null);
   const goods = {item, promotionId};
   const quote = quoteSale(book, goods, useNow());

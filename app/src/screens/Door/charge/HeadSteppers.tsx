@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Stepper} from '../../../components/Stepper';
 import {useNow} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 
 type Props = {
   audience: 'ga' | 'guest_list';
@@ -18,7 +18,7 @@ type Props = {
 export const HeadSteppers = ({audience, heads, max, onChange}: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const cover = coverInForce(useHub().book, audience, useNow(MINUTE_MS));
+  const cover = coverInForce(useLiveBook(), audience, useNow(MINUTE_MS));
   const prices = {men: cover?.priceMenCents, women: cover?.priceWomenCents};
 
   return gender.options.map(who => (

@@ -13,7 +13,7 @@ import {useNow} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
 import {joinDetails} from '../../../utils/format';
 import {promotionOffer} from '../../Pricing/pricingWords';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 
 type Props = {
   value: string | null;
@@ -26,7 +26,7 @@ export const PromotionPicker = ({value, onChange, style}: Props) => {
   const styles = useStyles();
   const palette = usePalette();
   const format = useFormat();
-  const {book} = useHub();
+  const book = useLiveBook();
   const promotions = usablePromotions(book, useNow(MINUTE_MS));
   const [open, setOpen] = useState(false);
   const label = t('door.charge.promotion');

@@ -14,14 +14,14 @@ import {radius} from '../../../constants/theme';
 import {useNow} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
 import {joinDetails} from '../../../utils/format';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 import {ChargeSheet, type ChargeProps} from './ChargeSheet';
 
 export const WalkUpSheet = (charge: ChargeProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const {book} = useHub();
+  const book = useLiveBook();
   const types = walkUpTypes(book, useNow());
   const [ticketTypeId, setTicketTypeId] = useState(types[0]?.id);
   const [quantity, setQuantity] = useState(1);

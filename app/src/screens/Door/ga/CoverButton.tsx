@@ -5,7 +5,7 @@ import {Touchable} from '../../../components/Touchable';
 import {themedStyles} from '../../../constants/palette';
 import {radius} from '../../../constants/theme';
 import {useFormat} from '../../../store/useFormat';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 
 type Props = {now: number; onPress: () => void};
 
@@ -13,7 +13,7 @@ export const CoverButton = ({now, onPress}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const cover = coverInForce(useHub().book, 'ga', now);
+  const cover = coverInForce(useLiveBook(), 'ga', now);
   const tone = cover ? 'onAccent' : 'primary';
 
   return (

@@ -17,7 +17,7 @@ import {WalkUpSheet} from '../charge/WalkUpSheet';
 import {Figures} from '../hub/Figures';
 import {Passages} from '../hub/Passages';
 import {TabFrame} from '../hub/TabFrame';
-import {useHub} from '../hub/useHub';
+import {useHub, useLiveBook} from '../hub/useHub';
 import {useRemembered} from '../hub/useRemembered';
 import {useSaving} from '../hub/useSaving';
 import {CoverButton} from './CoverButton';
@@ -27,7 +27,8 @@ const savedTaps = z.array(z.object({gender, at: z.number()}));
 
 export const GaTab = () => {
   const {t} = useTranslation();
-  const {door, book} = useHub();
+  const {door} = useHub();
+  const book = useLiveBook();
   const saving = useSaving();
   const now = useNow();
   const counts = headcount(book, useTonight());

@@ -26,12 +26,20 @@ export const Hub = ({door, book, children}: Props) => {
     return () => clearTimeout(timer);
   }, [lastSale]);
 
+  // A scan's result must not wait for the header to be drawn again.
+  const header = useMemo(
+    () => (
+      <HubHeader onOpenQueue={() => setCovered(true)}>
+        <LiveCounter />
+      </HubHeader>
+    ),
+    [],
+  );
+
   return (
     <HubContext value={hub}>
       <KeyboardAvoidingView behavior="padding" style={styles.hub}>
-        <HubHeader onOpenQueue={() => setCovered(true)}>
-          <LiveCounter />
-        </HubHeader>
+        {header}
         {children}
       </KeyboardAvoidingView>
       {outcome && <ScanResult outcome={outcome} />}

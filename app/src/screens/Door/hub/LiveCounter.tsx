@@ -10,7 +10,7 @@ import {useTonight} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
 import {joinDetails} from '../../../utils/format';
 import {useIsOffline} from '../queue/useIsOffline';
-import {useHub} from './useHub';
+import {useLiveBook} from './useHub';
 
 const tones = {open: undefined, nearly_full: 'amber', full: 'red'} as const;
 
@@ -18,7 +18,7 @@ export const LiveCounter = () => {
   const {t} = useTranslation();
   const format = useFormat();
   const palette = usePalette();
-  const {book} = useHub();
+  const book = useLiveBook();
   const night = useTonight();
   const isOffline = useIsOffline();
 

@@ -7,14 +7,15 @@ import {Button} from '../../../components/Button';
 import {Inline} from '../../../components/Inline';
 import {useTonight} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
-import {useHub} from './useHub';
+import {useHub, useLiveBook} from './useHub';
 import {useSaving} from './useSaving';
 
 /** Out and Back in, for a venue that has a capacity to keep. */
 export const Passages = () => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {door, book} = useHub();
+  const {door} = useHub();
+  const book = useLiveBook();
   const saving = useSaving();
   const {inside, out} = headcount(book, useTonight());
   if (!book.venue.capacity) return null;

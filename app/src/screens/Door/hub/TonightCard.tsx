@@ -8,12 +8,12 @@ import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {useTonight} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
-import {useHub} from './useHub';
+import {useLiveBook} from './useHub';
 
 export const TonightCard = () => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {book} = useHub();
+  const book = useLiveBook();
   const counts = headcount(book, useTonight());
 
   return (

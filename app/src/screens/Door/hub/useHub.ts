@@ -18,10 +18,14 @@ export type HubState = {
 
 export const HubContext = createContext<HubState | null>(null);
 
-/** Renders again whenever the night's copy changes. */
 export const useHub = () => {
-  useBook();
   const hub = use(HubContext);
   if (!hub) throw new Error('This belongs inside the door hub.');
   return hub;
+};
+
+/** Renders again whenever the night's copy changes, which `useHub` does not. */
+export const useLiveBook = () => {
+  useBook();
+  return useHub().book;
 };

@@ -10,13 +10,13 @@ import {useTonight} from '../../../store/clock';
 import {useCan} from '../../../store/hooks';
 import {EntrySheet} from '../../Guests/EntrySheet';
 import {Figures} from '../hub/Figures';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 import {PartyList} from './PartyList';
 import {useReading} from './useReading';
 
 export const GuestsTab = () => {
   const {t} = useTranslation();
-  const {book} = useHub();
+  const book = useLiveBook();
   const night = useTonight();
   const [adding, setAdding] = useState(false);
   const add = useCan('guests.edit')

@@ -15,7 +15,7 @@ import {useFormat} from '../../../store/useFormat';
 import {useLayout} from '../../../utils/useLayout';
 import {LastSale} from '../charge/LastSale';
 import {TabFrame} from '../hub/TabFrame';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 import {describeParty} from './describeParty';
 import {PartyRow} from './PartyRow';
 import {PartyStepSheet} from './PartyStepSheet';
@@ -32,6 +32,8 @@ type Props = {
   autoFocus?: boolean;
 };
 
+const ONE_ROW = 80;
+
 export const PartyList = ({
   parties,
   snapshot,
@@ -42,7 +44,7 @@ export const PartyList = ({
   const {t} = useTranslation();
   const format = useFormat();
   const {rail} = useLayout();
-  const {book} = useHub();
+  const book = useLiveBook();
   const now = useNow();
   const actions = usePartyActions();
   const list = useRef<FlashListRef<Party>>(null);
@@ -61,7 +63,8 @@ export const PartyList = ({
 
   const search = (typed: string) => {
     setQuery(typed);
-    list.current?.scrollToTop({animated: false});
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToTop({animated: false});
   };
 
   const header = (
@@ -89,8 +92,8 @@ export const PartyList = ({
         )}
         ListHeaderComponent={searching || parties.length === 0 ? null : header}
         ListEmptyComponent={searching ? <NoMatches /> : empty}
-        // Each keystroke draws the rows anew, so only those in view.
-        drawDistance={searching ? 0 : undefined}
+        // Each keystroke draws the rows anew, so few beyond those in view.
+        drawDistance={searching ? ONE_ROW : undefined}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

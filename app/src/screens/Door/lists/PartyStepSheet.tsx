@@ -4,7 +4,7 @@ import {useNow, useTonight} from '../../../store/clock';
 import {useFormat} from '../../../store/useFormat';
 import {EntrySheet} from '../../Guests/EntrySheet';
 import {PartyCoverSheet} from '../charge/PartyCoverSheet';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 import {ArrivalSheet} from './ArrivalSheet';
 import {describeParty} from './describeParty';
 import {PartySheet} from './PartySheet';
@@ -22,7 +22,7 @@ const current = (book: Book, {source, row}: Party): Party => {
 };
 
 export const PartyStepSheet = ({step, actions}: Props) => {
-  const {book} = useHub();
+  const book = useLiveBook();
   const night = useTonight();
   const party = current(book, step.party);
   const shown = describeParty(book, party, useNow(), useFormat());

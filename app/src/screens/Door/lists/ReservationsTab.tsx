@@ -9,14 +9,14 @@ import {useTonight} from '../../../store/clock';
 import {useCan} from '../../../store/hooks';
 import {useFormat} from '../../../store/useFormat';
 import {Figures} from '../hub/Figures';
-import {useHub} from '../hub/useHub';
+import {useLiveBook} from '../hub/useHub';
 import {PartyList} from './PartyList';
 import {useReading} from './useReading';
 
 export const ReservationsTab = () => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {book} = useHub();
+  const book = useLiveBook();
   const night = useTonight();
   const go = useGo();
   const add = useCan('reservations.edit')

@@ -3,6 +3,7 @@ import {admittingEvents} from '@ropeline/core/door/verdicts';
 import {MINUTE_MS} from '@ropeline/core/nights';
 import {z} from 'zod';
 import {useNow} from '../../../store/clock';
+import {useAppSelector} from '../../../store/hooks';
 import {useHub} from '../hub/useHub';
 import {useRemembered} from '../hub/useRemembered';
 
@@ -12,6 +13,8 @@ const eventChoice = z.object({offered: ids, admitted: ids});
 /** The events whose tickets pass now, and which of them this door admits. */
 export const useDoorEvents = () => {
   const {book} = useHub();
+  // Not `useLiveBook`, which would draw the scanner again at every scan.
+  useAppSelector(() => book.events.version);
   const [choice, setChoice, isRead] = useRemembered('doorEvents', eventChoice, {
     offered: [],
     admitted: [],
