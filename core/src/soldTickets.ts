@@ -1,13 +1,13 @@
 import type {Sale} from './contract/sales';
 import type {TicketDetail} from './contract/tickets';
 
+export const admits = ({status}: Pick<TicketDetail, 'status'>) =>
+  status === 'valid' || status === 'checked_in';
+
 /** It gets in, or has got in, so it is worth printing or sending. */
-export const isStanding = ({
-  status,
-  eventStatus,
-}: Pick<TicketDetail, 'status' | 'eventStatus'>) =>
-  (status === 'valid' || status === 'checked_in') &&
-  eventStatus !== 'cancelled';
+export const isStanding = (
+  ticket: Pick<TicketDetail, 'status' | 'eventStatus'>,
+) => admits(ticket) && ticket.eventStatus !== 'cancelled';
 
 /** Walk-ups that were bought together share one Sale. */
 export const pricePaidFor = ({sale}: TicketDetail) =>

@@ -153,7 +153,6 @@ export type RowOf<Name extends SetName> = DoorSets[Name][number];
 export const LARGE_SETS = largeSets.keyof().options;
 export const SMALL_SETS = smallSets.keyof().options;
 export type LargeSet = (typeof LARGE_SETS)[number];
-export type SmallSet = (typeof SMALL_SETS)[number];
 
 export type DoorTicket = RowOf<'tickets'>;
 export type DoorEntry = RowOf<'entries'>;

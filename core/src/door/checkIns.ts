@@ -3,6 +3,7 @@ import {isActiveReservation, isListedOn} from '../arrivals';
 import type {CheckIn} from '../contract/doorRows';
 import type {OperationOf, Refusal} from '../contract/operations';
 import {MINUTE_MS, toMillis, type Instant} from '../nights';
+import {admits} from '../soldTickets';
 import type {Book, Happening} from './Book';
 import {judgeScan, standingScan} from './verdicts';
 
@@ -36,9 +37,10 @@ const findParty = (book: Book, {source, refId}: Omit<PartyKey, 'night'>) =>
 const followStatus = (book: Book, {source, refId}: PartyKey, isIn: boolean) => {
   const ticket = source === 'ticket' && book.tickets.get(refId);
   if (ticket) {
-    const isBlocked = ticket.status === 'refunded' || ticket.status === 'void';
     book.tickets.change(
-      isBlocked ? ticket : {...ticket, status: isIn ? 'checked_in' : 'valid'},
+      admits(ticket)
+        ? {...ticket, status: isIn ? 'checked_in' : 'valid'}
+        : ticket,
     );
   }
 

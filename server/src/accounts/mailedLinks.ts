@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@ropeline/core/nights';
 import type {Insertable} from 'kysely';
 import type {Tables} from '../db/database';
-import {unavailable} from '../http/errors';
+import {asUnavailable} from '../http/errors';
 import {linkMail, type LinkWording} from '../mail/linkMail';
 import type {Services} from '../services';
 import {findUser} from './signIn';
@@ -26,13 +26,7 @@ export const mailLink = async (
     .execute();
   await mail
     .send(linkMail(link.email, `${publicUrl}/password/${token}`, wording))
-    .catch((err: unknown) => {
-      log.error({err}, 'mail failed');
-      throw unavailable(
-        'mail_failed',
-        'The e-mail could not be sent. Try again in a moment.',
-      );
-    });
+    .catch(asUnavailable(log, 'mail_failed'));
 };
 
 export const throttleMail = (services: Services, email: string) =>

@@ -1,12 +1,12 @@
+import {admits} from '@ropeline/core/soldTickets';
 import type {Actor} from '../accounts/authorize';
 import {throttle} from '../accounts/throttle';
 import {readPhone} from '../customers/matchCustomers';
-import {conflict, found, invalid, unavailable} from '../http/errors';
+import {asUnavailable, conflict, found, invalid} from '../http/errors';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
 import {orderPath} from './links';
 import {mailOrder} from './orderMail';
-import {admits} from './orderPage';
 import {readOrder} from './readOrder';
 
 // In a quarter of an hour. Anyone can open a venue, and the operator pays for texts.
@@ -43,13 +43,9 @@ export const resendTicket = async (
   const order = await orderToDeliver(services, actor, ticketId);
   const buyerEmail = correctedEmail || order.buyerEmail;
   if (!buyerEmail) throw invalid({email: 'required'});
-  await mailOrder(services, {...order, buyerEmail}).catch((err: unknown) => {
-    services.log.error({err}, 'mail failed');
-    throw unavailable(
-      'mail_failed',
-      'The e-mail could not be sent. Try again in a moment.',
-    );
-  });
+  await mailOrder(services, {...order, buyerEmail}).catch(
+    asUnavailable(services.log, 'mail_failed'),
+  );
   if (buyerEmail === order.buyerEmail) return;
   await changeVenue(services, actor.venue.id, async trx => {
     await trx
@@ -77,11 +73,5 @@ export const textTicket = async (
   const to = readPhone(typedPhone, actor.venue.country) ?? order.buyerPhone;
   if (!to) throw invalid({phone: 'required'});
   const text = `Your tickets for ${order.event.name}: ${publicUrl}${orderPath(order.id)}`;
-  await sms.send({to, text}).catch((err: unknown) => {
-    log.error({err}, 'text failed');
-    throw unavailable(
-      'sms_failed',
-      'The text could not be sent. Try again in a moment.',
-    );
-  });
+  await sms.send({to, text}).catch(asUnavailable(log, 'sms_failed'));
 };

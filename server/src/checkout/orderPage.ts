@@ -1,5 +1,6 @@
 import {MINUTE_MS, toMillis, wallClock} from '@ropeline/core/nights';
 import {HOLD_MINUTES, totalOf} from '@ropeline/core/orders';
+import {admits} from '@ropeline/core/soldTickets';
 import {formatTicketCode} from '@ropeline/core/ticketCodes';
 import {sumBy} from 'es-toolkit';
 import {eventPath, orderPath} from './links';
@@ -12,9 +13,6 @@ const CHIPS = {
   refunded: 'Refunded',
   void: 'No longer valid',
 };
-
-export const admits = ({status}: Pick<Order['tickets'][number], 'status'>) =>
-  status === 'valid' || status === 'checked_in';
 
 export const minutesHeld = ({status, heldUntil}: Order, now: Date) =>
   status === 'pending'

@@ -1,4 +1,5 @@
 import type {ApiError} from '@ropeline/core/contract/fields';
+import type {FastifyBaseLogger} from 'fastify';
 
 /** A refusal whose message is written for the user. */
 export class HttpError extends Error {
@@ -53,5 +54,17 @@ export const tooManyRequests = () =>
     'Too many attempts. Wait a few minutes and try again.',
   );
 
-export const unavailable = (code: string, message: string) =>
-  new HttpError(503, code, message);
+const OUTAGES = {
+  database_down: 'The database does not answer.',
+  mail_failed: 'The e-mail could not be sent. Try again in a moment.',
+  sms_failed: 'The text could not be sent. Try again in a moment.',
+  gateway_unreachable:
+    'The payment gateway did not answer. Try again in a moment.',
+};
+
+/** For `catch`: logs why a call to the outside failed, and tells the user only that it did. */
+export const asUnavailable =
+  (log: FastifyBaseLogger, code: keyof typeof OUTAGES) => (err: unknown) => {
+    log.error({err}, code);
+    throw new HttpError(503, code, OUTAGES[code]);
+  };

@@ -3,8 +3,8 @@ import type {Db} from '../db/database';
 import {concludeCardSale} from '../door/cardSales';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
+import {readVenue} from '../venues/readVenue';
 import {callOffCharges} from './charges';
-import {readVenue} from './readVenue';
 
 const TERMINAL_MINUTES = 30;
 

@@ -3,7 +3,7 @@ import type {PaymentOptions} from '@ropeline/core/contract/payments';
 import type {Venue} from '@ropeline/core/contract/venues';
 import type {Actor} from '../accounts/authorize';
 import {recordActivity} from '../activity/recordActivity';
-import {conflict, unavailable} from '../http/errors';
+import {asUnavailable, conflict} from '../http/errors';
 import {linkMail} from '../mail/linkMail';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
@@ -54,13 +54,7 @@ const storeAccount = async (
   const {gateway, secretKey} = requireGateway(services);
   const account = await gateway
     .account({accountId, key})
-    .catch((err: unknown) => {
-      services.log.error({err}, 'reading a gateway account failed');
-      throw unavailable(
-        'gateway_unreachable',
-        'The payment gateway did not answer. Try again in a moment.',
-      );
-    });
+    .catch(asUnavailable(services.log, 'gateway_unreachable'));
   if (!account)
     throw conflict(
       'gateway_refused',

@@ -3,8 +3,8 @@ import type {Db} from '../db/database';
 import {beginRefunds} from '../refunds/beginRefunds';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
+import {readVenue} from '../venues/readVenue';
 import {abandonCard, type SaleKey} from './abandonedCards';
-import {readVenue} from './readVenue';
 
 // Every later try at one charge names its first unanswered card. Of those
 // tries, the cash stands, or else the last card.

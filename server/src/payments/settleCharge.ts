@@ -3,6 +3,7 @@ import {concludeCardSale} from '../door/cardSales';
 import type {Db} from '../db/database';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
+import {readVenue} from '../venues/readVenue';
 import {
   askAboutCharge,
   isPaidInFull,
@@ -11,7 +12,6 @@ import {
   type StoredCharge,
   type Verdict,
 } from './charges';
-import {readVenue} from './readVenue';
 import {replacedCards} from './replacedCards';
 
 const concludeDoorCharge = async (

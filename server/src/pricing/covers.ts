@@ -16,6 +16,7 @@ import type {Db} from '../db/database';
 import {conflict, found, invalid} from '../http/errors';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
+import {readVenue} from '../venues/readVenue';
 import {withChanges} from './withChanges';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -56,11 +57,7 @@ const fitCover = async (
   ownId?: string,
 ) => {
   // The owner may have moved the cut-off since this request was authorized.
-  const {nightCutoff} = await trx
-    .selectFrom('venues')
-    .select('nightCutoff')
-    .where('id', '=', venueId)
-    .executeTakeFirstOrThrow();
+  const {nightCutoff} = await readVenue(trx, venueId);
   if (spansCutoff(cover, nightCutoff)) throw invalid({toTime: 'pastCutoff'});
 
   const rival = (await coversOf(trx, venueId).execute()).find(

@@ -4,9 +4,9 @@ import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {findEvent} from '../events/readEvents';
 import {conflict, found} from '../http/errors';
-import {readVenue} from '../payments/readVenue';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
+import {readVenue} from '../venues/readVenue';
 import {beginRefunds} from './beginRefunds';
 import type {EventKey} from './cancelEvent';
 

@@ -3,9 +3,9 @@ import {sql, type Selectable} from 'kysely';
 import type {Db, Tables} from '../db/database';
 import {batched} from '../payments/batched';
 import {accessGateway} from '../payments/gatewayAccess';
-import {readVenue} from '../payments/readVenue';
 import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
+import {readVenue} from '../venues/readVenue';
 import {confirmRefunds} from './beginRefunds';
 
 const RETRY_MS = 60 * MINUTE_MS;

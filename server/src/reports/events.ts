@@ -1,5 +1,6 @@
 import type {Report} from '@ropeline/core/contract/reports';
-import {DAY_MINUTES, minutesIntoNight, toMillis} from '@ropeline/core/nights';
+import {hasEnded} from '@ropeline/core/eventStates';
+import {DAY_MINUTES, minutesIntoNight} from '@ropeline/core/nights';
 import {sumBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
@@ -26,8 +27,7 @@ export const eventResults = async (
   now: Date,
 ): Promise<Report['events']> =>
   (await publishedEvents(db, scope, now)).map(event => {
-    const tookPlace =
-      event.status !== 'cancelled' && toMillis(event.endsAt) <= now.getTime();
+    const tookPlace = event.status !== 'cancelled' && hasEnded(event, now);
     const types = event.ticketTypes.map(
       ({name, sold, scanned, revenueCents}) => ({
         name,

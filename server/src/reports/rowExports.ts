@@ -1,16 +1,13 @@
 import type {RowExport} from '@ropeline/core/contract/reports';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
+import {lookUpFrom} from '../db/lookUp';
 import {csvCells, csvText} from '../http/csv';
 import {inPages} from './inPages';
 import {inWords} from './inWords';
 import {within, type Scope} from './scope';
 
-/** Reads from the row that `r` points at, which only a page's own rows pay for. */
-const lookUp = (table: string, column: string, idColumn: string) =>
-  sql.raw<string | null>(
-    `(select ${column} from ${table} where venue_id = r.venue_id and id = r.${idColumn})`,
-  );
+const lookUp = lookUpFrom('r');
 
 const memberName = (idColumn: string) =>
   lookUp('members', 'display_name', idColumn);
@@ -97,9 +94,10 @@ async function* ticketPages(db: Db, scope: Scope) {
       .select([
         lookUp('ticket_types', 'name', 'ticket_type_id').as('type'),
         memberName('promoter_member_id').as('promoter'),
-        lookUp('sales', 'amount_cents / heads', 'sale_id')
-          .$castTo<number | null>()
-          .as('priceCents'),
+        sql<
+          number | null
+        >`(select round(amount_cents::numeric / heads) from sales
+          where venue_id = r.venue_id and id = r.sale_id)`.as('priceCents'),
       ]);
     for await (const page of inPages(rows, ['createdAt', 'id']))
       yield page.map(ticket => ({event, ...ticket}));

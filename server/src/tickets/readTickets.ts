@@ -5,16 +5,15 @@ import {candidateHashes} from '@ropeline/core/ticketCodes';
 import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
+import {lookUpFrom} from '../db/lookUp';
 import {afterKey, matchesQuery, PAGE_LIMIT, toPage} from '../db/pages';
 import {findEvent} from '../events/readEvents';
 import {found} from '../http/errors';
 import {readSale} from '../sales/readSales';
 import type {Services} from '../services';
 
-const memberName = (column: string) =>
-  sql<
-    string | null
-  >`(select display_name from members where id = ${sql.ref(column)})`;
+const memberName = (idColumn: string) =>
+  lookUpFrom('tickets')('members', 'displayName', idColumn);
 
 const ticketsOf = (db: Db, venueId: string) =>
   db

@@ -35,7 +35,6 @@ create table reservations (
   -- What an undone arrival returns the status to.
   seated_from text check (seated_from in ('booked', 'confirmed')),
   note text not null default '',
-  local_id uuid,
   created_at timestamptz not null,
   seq bigint not null,
   primary key (venue_id, id),
@@ -48,7 +47,6 @@ create table reservations (
 );
 create index on reservations (venue_id, night, starts_at, id);
 create index on reservations (table_id, night);
-create unique index on reservations (venue_id, local_id) where local_id is not null;
 create index on reservations (customer_id);
 create trigger stamp before insert or update on reservations
   for each row execute function stamp_row();

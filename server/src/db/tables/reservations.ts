@@ -28,7 +28,6 @@ export type ReservationTables = {
     status: Generated<ReservationStatus>;
     seatedFrom: 'booked' | 'confirmed' | null;
     note: Generated<string>;
-    localId: string | null;
     createdAt: Timestamp;
   };
 };
