@@ -8,13 +8,14 @@ import {
   nightStart,
   weekdayOf,
 } from '@ropeline/core/nights';
-import {clamp, range} from 'es-toolkit';
+import {clamp, inRange, range} from 'es-toolkit';
 import {findUser} from '../../server/src/accounts/signIn';
 import type {Db} from '../../server/src/db/database';
 import type {Services} from '../../server/src/services';
 import {membersOf} from '../../server/src/staff/members';
 import {changeVenue} from '../../server/src/venues/lock';
 import {createDice} from './dice';
+import {manageNight} from './manageNight';
 import {SAMPLE_OWNER} from './people';
 import {planNight, type SampleNight} from './planNight';
 import {setUpClub} from './setUpClub';
@@ -92,6 +93,7 @@ export const seedSampleClub = async (services: Services) => {
       await planNight(trx, plan);
       if (offset <= 0) await workNight(trx, plan);
     });
+    if (inRange(offset, -7, 1)) await manageNight(services, plan);
   }
   return {venue, members};
 };

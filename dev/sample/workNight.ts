@@ -9,6 +9,7 @@ import {
 } from '@ropeline/core/door/parties';
 import {quoteSale, saleFrom} from '@ropeline/core/door/quotes';
 import {MINUTE_MS} from '@ropeline/core/nights';
+import {newTicketCode} from '@ropeline/core/ticketCodes';
 import type {Actor} from '../../server/src/accounts/authorize';
 import type {Db} from '../../server/src/db/database';
 import {downloadCodes, downloadRows} from '../../server/src/door/download';
@@ -35,10 +36,25 @@ type Action<Each = Operation> = Each extends Operation
   ? Omit<Each, 'localId' | 'at'>
   : never;
 
+const clearTables = (trx: Db, venueId: string, night: string) =>
+  trx
+    .updateTable('reservations')
+    .set(row => ({
+      status: row
+        .case('status')
+        .when('seated')
+        .then('completed' as const)
+        .else('no_show' as const)
+        .end(),
+    }))
+    .where('venueId', '=', venueId)
+    .where('night', '=', night)
+    .execute();
+
 /** Plays the night at the door, up to now, through the door's own rules. */
 export const workNight = async (
   trx: Db,
-  {venue, night, opensAt, now, size, dice, someone}: SampleNight,
+  {venue, night, opensAt, closesAt, now, size, dice, someone}: SampleNight,
 ) => {
   const book = await readNight(trx, {
     venue,
@@ -48,8 +64,8 @@ export const workNight = async (
   const promotions = book.promotions.all();
 
   /** One guest's moment at the door, or none if they stay away or have yet to come. */
-  const moment = (odds: number) => {
-    const time = new Date(opensAt.getTime() + dice.bell() * RUSH_MS);
+  const moment = (odds: number, share = dice.bell()) => {
+    const time = new Date(opensAt.getTime() + share * RUSH_MS);
     if (!dice.chance(odds) || time > now) return null;
     const [at, member] = [time.toISOString(), someone('door')];
     return {
@@ -114,5 +130,24 @@ export const workNight = async (
         : undefined,
     );
   }
+
+  const general = book.ticketTypes
+    .all()
+    .find(
+      ({eventId, name}) =>
+        name === 'General' && book.events.get(eventId)?.night === night,
+    );
+  for (let guest = 0; general && guest < size * 0.12; guest++)
+    moment(1)?.act({
+      kind: 'cash_sale',
+      item: {kind: 'walkup_ticket', ticketTypeId: general.id, quantity: 1},
+      amountCents: general.priceCents,
+      tickets: [{id: randomUUID(), code: newTicketCode()}],
+    });
+
+  for (let guest = 0; guest < size * 0.5; guest++)
+    moment(1, dice.between(45, 110) / 100)?.act({kind: 'pass', delta: -1});
+
   await writeBook(trx, book);
+  if (closesAt < now) await clearTables(trx, venue.id, night);
 };

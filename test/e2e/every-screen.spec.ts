@@ -85,8 +85,7 @@ test('the catalogue has every declared screen', () => {
 
 test('every screen before signing in', async ({page}) => {
   const tour = startTour(page);
-  await page.goto('/app/');
-  await page.getByRole('main').waitFor();
+  await tour.load('/app/');
   await visitAll(page, tour, signedOutScreens, {});
 });
 

@@ -58,6 +58,7 @@ const photographAt = async (width, sittings, browser, baseURL) => {
       permissions: ['camera'],
       serviceWorkers: 'block',
     });
+    page.setDefaultTimeout(15_000);
     const photograph = await start(page);
     for (const shot of shots) {
       const file = `${shot.name}.${width}.png`;

@@ -80,16 +80,17 @@ export const sittingsOf = venue => [
 /** Signs in, and returns the function that takes one picture. */
 export const startSitting = async (page, venue, login) => {
   const tour = startTour(page);
-  await (login ? signIn(page, login) : page.goto('/app/'));
-  await page.getByRole('main').waitFor();
+  await (login ? signIn(page, login) : tour.load('/app/'));
 
+  let isFresh = true;
   return async ({address, move}, path) => {
-    if (!(await page.evaluate(() => navigator.onLine))) {
+    if (isFresh) await tour.open(address);
+    else {
+      // The last move may have left a sheet open, a form filled or the network off.
       await page.context().setOffline(false);
-      await page.reload();
-      await page.getByRole('main').waitFor();
+      await tour.load(address);
     }
-    await tour.open(address);
+    isFresh = !move;
     if (move) {
       await move(page, venue);
       await tour.settle();

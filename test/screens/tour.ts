@@ -1,7 +1,13 @@
 import {expect} from '@playwright/test';
 
-const nextFrames = () =>
-  new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
+/** Waits for the page to be drawn. A long list's spinner lies below the window, and does not count. */
+const isDrawn = async () => {
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+  return [...document.querySelectorAll('[aria-label=Loading]')]
+    .map(spinner => spinner.getBoundingClientRect())
+    .every(({top, height}) => height === 0 || top > innerHeight);
+};
 
 /** Moves between a loaded app's screens as the Back button does, without loading it again. */
 export const startTour = page => {
@@ -11,12 +17,9 @@ export const startTour = page => {
   page.on('requestfailed', request => asking.delete(request));
   // The requests of a page that is left never finish.
   page.on('domcontentloaded', () => asking.clear());
-  const spinners = page.locator('[aria-label="Loading"]:visible');
 
-  const isQuiet = async () => {
-    await page.evaluate(nextFrames);
-    return asking.size === 0 && (await spinners.count()) === 0;
-  };
+  const isQuiet = async () =>
+    (await page.evaluate(isDrawn)) && asking.size === 0;
   // Twice, because an answer can lead to the next question.
   const settle = () =>
     expect
@@ -34,5 +37,11 @@ export const startTour = page => {
     await settle();
   };
 
-  return {open, settle};
+  const load = async address => {
+    await page.goto(address);
+    await page.getByRole('main').waitFor();
+    await settle();
+  };
+
+  return {load, open, settle};
 };

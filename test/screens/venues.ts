@@ -34,6 +34,7 @@ const describeVenue = async ({db}, venue, password) => {
   const sale = await tonight('sales')
     .where('kind', '=', 'cover_ga')
     .where('method', '=', 'cash')
+    .where('status', '=', 'paid')
     .orderBy('discountCents', 'desc')
     .executeTakeFirst();
   const ownIds = {door: sale?.memberId, server: reservation?.serverMemberId};
