@@ -1,6 +1,6 @@
 import {activityRoutes} from '@ropeline/core/contract/activity';
-import {api, pagedQuery} from './api';
+import {addEndpoints, pagedQuery} from './api';
 
-export const {useActivityInfiniteQuery} = api.injectEndpoints({
-  endpoints: build => ({activity: pagedQuery(build, activityRoutes.list)}),
-});
+export const {useActivityInfiniteQuery} = addEndpoints(build => ({
+  activity: pagedQuery(build, activityRoutes.list),
+}));

@@ -2,6 +2,7 @@ import {
   createApi,
   type BaseQueryFn,
   type EndpointBuilder,
+  type EndpointDefinitions,
 } from '@reduxjs/toolkit/query/react';
 import type {
   Route,
@@ -12,6 +13,7 @@ import type {AxiosRequestConfig} from 'axios';
 import type {Connection} from '../store/connectionSlice';
 import {ApiFailure, offlineFailure} from './failure';
 import {http, requestFor} from './http';
+import {keptLive, type QueryHook} from './keptLive';
 
 type Send = BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure>;
 
@@ -27,13 +29,15 @@ const send: Send = async (request, {type, signal, getState}) => {
   }
 };
 
-// One tag for everything: any change refreshes whichever queries are open.
+// One tag for everything: any change made here refreshes whichever queries are open.
 const EVERYTHING = ['Everything'] as const;
 
-/** Each area injects its endpoints from a file beside this one. */
 export const api = createApi({
   baseQuery: send,
   tagTypes: EVERYTHING,
+  // Only a screen in view keeps an answer current, so a new one asks afresh.
+  keepUnusedDataFor: 0,
+  refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });
 
@@ -43,6 +47,17 @@ type Builder = EndpointBuilder<Send, (typeof EVERYTHING)[number], 'api'>;
 type Argument<R extends Route> = keyof RouteInput<R> extends never
   ? void
   : RouteInput<R>;
+
+/** Each area adds its endpoints from a file beside this one, and gets their hooks. */
+export const addEndpoints = <Definitions extends EndpointDefinitions>(
+  endpoints: (build: Builder) => Definitions,
+) => {
+  const hooks = api.injectEndpoints({endpoints});
+  const liveQueries = Object.entries<unknown>(hooks)
+    .filter(([name]) => name.endsWith('Query'))
+    .map(([name, hook]) => [name, keptLive(hook as QueryHook)]);
+  return {...hooks, ...Object.fromEntries(liveQueries)} as typeof hooks;
+};
 
 export const query = <R extends Route>(build: Builder, route: R) =>
   build.query<RouteOutput<R>, Argument<R>>({

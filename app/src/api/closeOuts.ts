@@ -1,5 +1,5 @@
 import {closeOutRoutes} from '@ropeline/core/contract/closeOuts';
-import {api, mutation, query} from './api';
+import {addEndpoints, mutation, query} from './api';
 
 export const {
   useDrawersQuery,
@@ -7,12 +7,10 @@ export const {
   useAddDropMutation,
   useRemoveDropMutation,
   useSignOffMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    drawers: query(build, closeOutRoutes.list),
-    setFloat: mutation(build, closeOutRoutes.setFloat),
-    addDrop: mutation(build, closeOutRoutes.addDrop),
-    removeDrop: mutation(build, closeOutRoutes.removeDrop),
-    signOff: mutation(build, closeOutRoutes.signOff),
-  }),
-});
+} = addEndpoints(build => ({
+  drawers: query(build, closeOutRoutes.list),
+  setFloat: mutation(build, closeOutRoutes.setFloat),
+  addDrop: mutation(build, closeOutRoutes.addDrop),
+  removeDrop: mutation(build, closeOutRoutes.removeDrop),
+  signOff: mutation(build, closeOutRoutes.signOff),
+}));

@@ -1,5 +1,5 @@
 import {customerRoutes} from '@ropeline/core/contract/customers';
-import {api, mutation, pagedQuery, query} from './api';
+import {addEndpoints, mutation, pagedQuery, query} from './api';
 
 export const {
   useCustomersInfiniteQuery,
@@ -9,14 +9,12 @@ export const {
   useMarkCustomerMutation,
   useUnmarkCustomerMutation,
   useEraseCustomerMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    customers: pagedQuery(build, customerRoutes.list),
-    customerByPhone: query(build, customerRoutes.lookUp),
-    customer: query(build, customerRoutes.read),
-    customerHistory: pagedQuery(build, customerRoutes.history),
-    markCustomer: mutation(build, customerRoutes.mark),
-    unmarkCustomer: mutation(build, customerRoutes.unmark),
-    eraseCustomer: mutation(build, customerRoutes.erase),
-  }),
-});
+} = addEndpoints(build => ({
+  customers: pagedQuery(build, customerRoutes.list),
+  customerByPhone: query(build, customerRoutes.lookUp),
+  customer: query(build, customerRoutes.read),
+  customerHistory: pagedQuery(build, customerRoutes.history),
+  markCustomer: mutation(build, customerRoutes.mark),
+  unmarkCustomer: mutation(build, customerRoutes.unmark),
+  eraseCustomer: mutation(build, customerRoutes.erase),
+}));

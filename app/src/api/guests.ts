@@ -1,5 +1,5 @@
 import {guestRoutes} from '@ropeline/core/contract/guests';
-import {api, mutation, pagedQuery, query} from './api';
+import {addEndpoints, mutation, pagedQuery, query} from './api';
 
 export const {
   useGuestEntriesInfiniteQuery,
@@ -8,13 +8,11 @@ export const {
   useAddGuestEntryMutation,
   useEditGuestEntryMutation,
   useRemoveGuestEntryMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    guestEntries: pagedQuery(build, guestRoutes.list),
-    guestSnapshot: query(build, guestRoutes.snapshot),
-    guestEntry: query(build, guestRoutes.read),
-    addGuestEntry: mutation(build, guestRoutes.add),
-    editGuestEntry: mutation(build, guestRoutes.edit),
-    removeGuestEntry: mutation(build, guestRoutes.remove),
-  }),
-});
+} = addEndpoints(build => ({
+  guestEntries: pagedQuery(build, guestRoutes.list),
+  guestSnapshot: query(build, guestRoutes.snapshot),
+  guestEntry: query(build, guestRoutes.read),
+  addGuestEntry: mutation(build, guestRoutes.add),
+  editGuestEntry: mutation(build, guestRoutes.edit),
+  removeGuestEntry: mutation(build, guestRoutes.remove),
+}));

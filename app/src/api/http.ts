@@ -31,7 +31,7 @@ export const sessionHeaders = ({
 const isFromApi = ({data}: AxiosResponse<unknown>) =>
   typeof data === 'object' && data !== null;
 
-const refusalIn = ({status, data}: AxiosResponse<unknown>) => {
+export const refusalIn = ({status, data}: {status: number; data: unknown}) => {
   const error = apiError.safeParse(data).data ?? {
     code: 'unexpected',
     message: i18n.t('errors.unexpected'),

@@ -1,5 +1,5 @@
 import {paymentRoutes} from '@ropeline/core/contract/payments';
-import {api, mutation, query} from './api';
+import {addEndpoints, mutation, query} from './api';
 
 export const {
   usePaymentOptionsQuery,
@@ -7,12 +7,10 @@ export const {
   useDisconnectGatewayMutation,
   useRefreshReadersMutation,
   useSetOwnTerminalMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    paymentOptions: query(build, paymentRoutes.options),
-    connectGateway: mutation(build, paymentRoutes.connectGateway),
-    disconnectGateway: mutation(build, paymentRoutes.disconnectGateway),
-    refreshReaders: mutation(build, paymentRoutes.refreshReaders),
-    setOwnTerminal: mutation(build, paymentRoutes.setOwnTerminal),
-  }),
-});
+} = addEndpoints(build => ({
+  paymentOptions: query(build, paymentRoutes.options),
+  connectGateway: mutation(build, paymentRoutes.connectGateway),
+  disconnectGateway: mutation(build, paymentRoutes.disconnectGateway),
+  refreshReaders: mutation(build, paymentRoutes.refreshReaders),
+  setOwnTerminal: mutation(build, paymentRoutes.setOwnTerminal),
+}));

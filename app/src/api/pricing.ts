@@ -1,5 +1,5 @@
 import {pricingRoutes} from '@ropeline/core/contract/pricing';
-import {api, mutation, query} from './api';
+import {addEndpoints, mutation, query} from './api';
 
 export const {
   useCoversQuery,
@@ -9,14 +9,12 @@ export const {
   usePromotionsQuery,
   useAddPromotionMutation,
   useEditPromotionMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    covers: query(build, pricingRoutes.covers),
-    addCover: mutation(build, pricingRoutes.addCover),
-    editCover: mutation(build, pricingRoutes.editCover),
-    removeCover: mutation(build, pricingRoutes.removeCover),
-    promotions: query(build, pricingRoutes.promotions),
-    addPromotion: mutation(build, pricingRoutes.addPromotion),
-    editPromotion: mutation(build, pricingRoutes.editPromotion),
-  }),
-});
+} = addEndpoints(build => ({
+  covers: query(build, pricingRoutes.covers),
+  addCover: mutation(build, pricingRoutes.addCover),
+  editCover: mutation(build, pricingRoutes.editCover),
+  removeCover: mutation(build, pricingRoutes.removeCover),
+  promotions: query(build, pricingRoutes.promotions),
+  addPromotion: mutation(build, pricingRoutes.addPromotion),
+  editPromotion: mutation(build, pricingRoutes.editPromotion),
+}));

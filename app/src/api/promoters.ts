@@ -1,16 +1,14 @@
 import {promoterRoutes} from '@ropeline/core/contract/promoters';
-import {api, mutation, query} from './api';
+import {addEndpoints, mutation, query} from './api';
 
 export const {
   usePromoterEarningsQuery,
   usePromoterQuery,
   useOwnAllowanceQuery,
   useSetPromoterTermsMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    promoterEarnings: query(build, promoterRoutes.report),
-    promoter: query(build, promoterRoutes.read),
-    ownAllowance: query(build, promoterRoutes.allowance),
-    setPromoterTerms: mutation(build, promoterRoutes.setTerms),
-  }),
-});
+} = addEndpoints(build => ({
+  promoterEarnings: query(build, promoterRoutes.report),
+  promoter: query(build, promoterRoutes.read),
+  ownAllowance: query(build, promoterRoutes.allowance),
+  setPromoterTerms: mutation(build, promoterRoutes.setTerms),
+}));

@@ -1,5 +1,5 @@
 import {reservationRoutes} from '@ropeline/core/contract/reservations';
-import {api, mutation, pagedQuery, query} from './api';
+import {addEndpoints, mutation, pagedQuery, query} from './api';
 
 export const {
   useReservationsInfiniteQuery,
@@ -8,13 +8,11 @@ export const {
   useReservationQuery,
   useAddReservationMutation,
   useEditReservationMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    reservations: pagedQuery(build, reservationRoutes.list),
-    reservationSnapshot: query(build, reservationRoutes.snapshot),
-    tableBoard: query(build, reservationRoutes.board),
-    reservation: query(build, reservationRoutes.read),
-    addReservation: mutation(build, reservationRoutes.add),
-    editReservation: mutation(build, reservationRoutes.edit),
-  }),
-});
+} = addEndpoints(build => ({
+  reservations: pagedQuery(build, reservationRoutes.list),
+  reservationSnapshot: query(build, reservationRoutes.snapshot),
+  tableBoard: query(build, reservationRoutes.board),
+  reservation: query(build, reservationRoutes.read),
+  addReservation: mutation(build, reservationRoutes.add),
+  editReservation: mutation(build, reservationRoutes.edit),
+}));

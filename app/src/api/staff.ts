@@ -1,5 +1,5 @@
 import {staffRoutes} from '@ropeline/core/contract/staff';
-import {api, mutation, query} from './api';
+import {addEndpoints, mutation, query} from './api';
 
 export const {
   useStaffQuery,
@@ -9,14 +9,12 @@ export const {
   useInviteMutation,
   useResendInviteMutation,
   useRevokeInviteMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    staff: query(build, staffRoutes.list),
-    staffNames: query(build, staffRoutes.names),
-    invites: query(build, staffRoutes.invites),
-    editMember: mutation(build, staffRoutes.edit),
-    invite: mutation(build, staffRoutes.invite),
-    resendInvite: mutation(build, staffRoutes.resendInvite),
-    revokeInvite: mutation(build, staffRoutes.revokeInvite),
-  }),
-});
+} = addEndpoints(build => ({
+  staff: query(build, staffRoutes.list),
+  staffNames: query(build, staffRoutes.names),
+  invites: query(build, staffRoutes.invites),
+  editMember: mutation(build, staffRoutes.edit),
+  invite: mutation(build, staffRoutes.invite),
+  resendInvite: mutation(build, staffRoutes.resendInvite),
+  revokeInvite: mutation(build, staffRoutes.revokeInvite),
+}));

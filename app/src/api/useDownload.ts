@@ -1,8 +1,9 @@
 import type {Route, RouteInput} from '@ropeline/core/contract/route';
+import {DownloadRefusal} from '../device/DownloadRefusal';
 import {useDevice} from '../device/useDevice';
 import {useAppStore} from '../store/hooks';
 import {offlineFailure} from './failure';
-import {http, requestFor, sessionHeaders} from './http';
+import {http, refusalIn, requestFor, sessionHeaders} from './http';
 
 /** Saves or shares the file that a route streams. */
 export const useDownload = () => {
@@ -15,10 +16,14 @@ export const useDownload = () => {
   ) => {
     const {session, connection} = store.getState();
     if (!connection.online) throw offlineFailure();
-    await files.download({
-      url: `${session.serverUrl}${http.getUri(requestFor(route, input))}`,
-      headers: sessionHeaders(session),
-      name,
-    });
+    await files
+      .download({
+        url: `${session.serverUrl}${http.getUri(requestFor(route, input))}`,
+        headers: sessionHeaders(session),
+        name,
+      })
+      .catch(error => {
+        throw error instanceof DownloadRefusal ? refusalIn(error) : error;
+      });
   };
 };

@@ -1,16 +1,14 @@
 import {venueRoutes} from '@ropeline/core/contract/venues';
-import {api, mutation, query} from './api';
+import {addEndpoints, mutation, query} from './api';
 
 export const {
   useMembershipsQuery,
   useVenueDetailsQuery,
   useCreateVenueMutation,
   useEditVenueMutation,
-} = api.injectEndpoints({
-  endpoints: build => ({
-    memberships: query(build, venueRoutes.list),
-    venueDetails: query(build, venueRoutes.read),
-    createVenue: mutation(build, venueRoutes.create),
-    editVenue: mutation(build, venueRoutes.edit),
-  }),
-});
+} = addEndpoints(build => ({
+  memberships: query(build, venueRoutes.list),
+  venueDetails: query(build, venueRoutes.read),
+  createVenue: mutation(build, venueRoutes.create),
+  editVenue: mutation(build, venueRoutes.edit),
+}));

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -15,6 +15,8 @@ import {GUTTER, radius, shadow} from '../constants/theme';
 import {IconButton} from './IconButton';
 import {Inline} from './Inline';
 import {Text} from './Text';
+import {handDownToast} from './toast';
+import {Toasts} from './Toasts';
 
 export type OverlayProps = {
   title: string;
@@ -44,6 +46,7 @@ export const Overlay = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const atBottom = placement === 'bottom';
+  useEffect(handDownToast, []);
 
   return (
     <Modal
@@ -111,6 +114,7 @@ export const Overlay = ({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      <Toasts />
     </Modal>
   );
 };

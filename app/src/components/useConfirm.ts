@@ -2,6 +2,7 @@ import {noop} from 'es-toolkit';
 import {createContext, useCallback, useContext} from 'react';
 import {usePalette} from '../constants/palette';
 import type {Palette} from '../constants/theme';
+import {useAction} from './useAction';
 
 type Question = {
   title: string;
@@ -40,4 +41,13 @@ export const useConfirm = () => {
       ),
     [setQuestion, palette],
   );
+};
+
+/** `useAction`, once the question has been answered with yes. */
+export const useConfirmedAction = (
+  question: Question,
+  action: () => unknown,
+) => {
+  const confirm = useConfirm();
+  return useAction(async () => (await confirm(question)) && action());
 };

@@ -37,6 +37,8 @@ export type Device = {
   openSettings: (() => void) | null;
   /** Fills a field's frame, shows the value and opens the system's picker. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Makes a browser ask before it closes or reloads. Returns the function that stops that. */
+  askBeforeClosing: () => () => void;
   printers: Printers;
   tokenStore: {
     read: () => Promise<string | null>;

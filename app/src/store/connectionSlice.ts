@@ -5,16 +5,22 @@ export type Connection = {
   online: boolean;
   /** The server's clock less this device's, in milliseconds. */
   clockOffset: number;
+  /** Rises whenever open queries should ask again. */
+  revision: number;
 };
 
 type Answer = {serverTime: number; sentAt: number; receivedAt: number};
 
 const CLOCK_TOLERANCE_MS = 250;
-const initialState: Connection = {online: true, clockOffset: 0};
+export const NEW_CONNECTION: Connection = {
+  online: true,
+  clockOffset: 0,
+  revision: 0,
+};
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState,
+  initialState: NEW_CONNECTION,
   reducers: {
     apiAnswered: (state, {payload}: PayloadAction<Answer>) => {
       state.online = true;
@@ -32,10 +38,13 @@ export const connectionSlice = createSlice({
     apiWentSilent: state => {
       state.online = false;
     },
+    revised: state => {
+      state.revision++;
+    },
   },
 });
 
-export const {apiAnswered, apiWentSilent} = connectionSlice.actions;
+export const {apiAnswered, apiWentSilent, revised} = connectionSlice.actions;
 
 /** The server may know something new. Open queries and the door both listen. */
 export const nudged = createAction('connection/nudged');

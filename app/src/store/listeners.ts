@@ -1,7 +1,7 @@
 import {createListenerMiddleware} from '@reduxjs/toolkit';
-import {api, refreshQueries} from '../api/api';
+import {api} from '../api/api';
 import type {Device} from '../device/device';
-import {nudged} from './connectionSlice';
+import {nudged, revised} from './connectionSlice';
 import {savedClockOffset, savedSession, secretOf} from './savedState';
 import type {AppState} from './store';
 
@@ -50,7 +50,7 @@ export const createListeners = ({tokenStore}: Device) => {
       refreshing = true;
       while (stale) {
         stale = false;
-        dispatch(refreshQueries());
+        dispatch(revised());
         await delay(REFRESH_GAP_MS);
       }
       refreshing = false;

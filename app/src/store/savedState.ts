@@ -3,7 +3,7 @@ import {member, venue} from '@ropeline/core/contract/venues';
 import {z} from 'zod';
 import {storedValue} from '../db/storage';
 import type {Device} from '../device/device';
-import type {Connection} from './connectionSlice';
+import {NEW_CONNECTION, type Connection} from './connectionSlice';
 import {NO_SESSION, type Session} from './sessionSlice';
 
 export const savedSession = storedValue(
@@ -41,6 +41,6 @@ export const readSavedState = async (
         saved.user.id === userId && {...saved, token}),
       serverUrl: device.serverUrl ?? saved?.serverUrl ?? null,
     },
-    connection: {online: true, clockOffset: clockOffset ?? 0},
+    connection: {...NEW_CONNECTION, clockOffset: clockOffset ?? 0},
   };
 };

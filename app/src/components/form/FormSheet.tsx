@@ -1,7 +1,7 @@
 import type {OverlayProps} from '../Overlay';
 import {Sheet} from '../Sheet';
 import {SubmitButton} from './SubmitButton';
-import {useConfirmDiscard} from './useLeaveGuard';
+import {useConfirmDiscard, useCloseGuard} from './useLeaveGuard';
 import type {Submission} from './useSchemaForm';
 
 type Props = Omit<OverlayProps, 'footer'> & {
@@ -19,6 +19,7 @@ export const FormSheet = ({
   ...sheet
 }: Props) => {
   const confirmDiscard = useConfirmDiscard();
+  useCloseGuard(form.unsaved);
   const close = async () => {
     // Closing now would hide a failure and lose what was typed.
     if (form.busy) return;

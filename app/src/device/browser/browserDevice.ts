@@ -22,6 +22,12 @@ const keepAwake = () => {
   };
 };
 
+const askBeforeClosing = () => {
+  const ask = (event: BeforeUnloadEvent) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+};
+
 const ignoreDismissal = (error: DOMException) => {
   if (error.name !== 'AbortError') throw error;
 };
@@ -31,6 +37,7 @@ export const browserDevice: Device = {
   CameraView: BrowserCamera,
   openSettings: null,
   DatePicker: BrowserDatePicker,
+  askBeforeClosing,
   printers: browserPrinters,
   tokenStore: {
     read: async () => localStorage.getItem(TOKEN_KEY),

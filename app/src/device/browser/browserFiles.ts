@@ -1,4 +1,5 @@
 import type {Device, PickedFile} from '../device';
+import {DownloadRefusal} from '../DownloadRefusal';
 
 // Safari reads the file some time after the click.
 const KEEP_DOWNLOAD_MS = 60_000;
@@ -15,7 +16,7 @@ export const browserFiles: Device['files'] = {
   download: async ({url, headers, name}) => {
     const response = await fetch(url, {headers});
     if (!response.ok)
-      throw new Error(`Download failed with ${response.status}`);
+      throw new DownloadRefusal(response.status, await response.json());
     const link = document.createElement('a');
     link.href = URL.createObjectURL(await response.blob());
     link.download = name;

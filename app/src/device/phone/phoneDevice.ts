@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import {noop} from 'es-toolkit';
 import {Linking} from 'react-native';
 import {
   ACCESSIBLE,
@@ -22,6 +23,7 @@ export const phoneDevice: Device = {
   CameraView: PhoneCamera,
   openSettings: () => Linking.openSettings(),
   DatePicker: PhoneDatePicker,
+  askBeforeClosing: () => noop,
   printers: createThermalPrinters(findLanTargets),
   tokenStore: {
     read: async () => {

@@ -1,30 +1,26 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {useConfirm} from '../../components/useConfirm';
+import {useConfirmedAction} from '../../components/useConfirm';
 import {useAppDispatch} from '../../store/hooks';
 import {signOut} from '../../store/signIn';
 
 export const SignOutButton = () => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const label = t('accounts.signOut.action');
 
-  const ask = async () => {
-    if (
-      await confirm({
-        title: t('accounts.signOut.title'),
-        message: t('accounts.signOut.message'),
-        confirmLabel: label,
-        danger: true,
-      })
-    ) {
-      dispatch(signOut());
-    }
-  };
+  const ask = useConfirmedAction(
+    {
+      title: t('accounts.signOut.title'),
+      message: t('accounts.signOut.message'),
+      confirmLabel: label,
+      danger: true,
+    },
+    () => dispatch(signOut()),
+  );
 
   return (
-    <Button variant="outlined" icon={LogOut} label={label} onPress={ask} />
+    <Button variant="outlined" icon={LogOut} label={label} onPress={ask.run} />
   );
 };

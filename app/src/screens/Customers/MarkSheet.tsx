@@ -16,8 +16,7 @@ import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {Notice} from '../../components/Notice';
 import {toast} from '../../components/toast';
-import {useConfirm} from '../../components/useConfirm';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useConfirmedAction} from '../../components/useConfirm';
 
 type Props = {customer: Customer; kind: MarkKind; onClose: () => void};
 
@@ -27,7 +26,6 @@ export const MarkSheet = ({
   onClose,
 }: Props) => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const [markCustomer] = useMarkCustomerMutation();
   const [unmarkCustomer] = useUnmarkCustomerMutation();
 
@@ -40,18 +38,19 @@ export const MarkSheet = ({
       onClose();
     },
   });
-  const remove = useSheetAction(async () => {
-    const confirmed = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('customers.marks.removeTitle'),
       message: t('customers.marks.removeMessage', {name}),
       confirmLabel: t('common.remove'),
       danger: true,
-    });
-    if (!confirmed) return;
-    await unmarkCustomer({params: {id}}).unwrap();
-    toast.success(t('customers.marks.removed'));
-    onClose();
-  });
+    },
+    async () => {
+      await unmarkCustomer({params: {id}}).unwrap();
+      toast.success(t('customers.marks.removed'));
+      onClose();
+    },
+  );
 
   return (
     <FormSheet
@@ -84,7 +83,6 @@ export const MarkSheet = ({
         label={t('customers.marks.lastNight')}
         hint={t('customers.marks.lastNightHint')}
       />
-      {remove.notice}
       {mark && (
         <Button
           variant="danger"

@@ -15,30 +15,29 @@ import {markLooks} from '../../components/markLooks';
 import {MarkNotice} from '../../components/MarkNotice';
 import {Stack} from '../../components/Stack';
 import {toast} from '../../components/toast';
-import {useAction} from '../../components/useAction';
-import {useConfirm} from '../../components/useConfirm';
+import {useConfirmedAction} from '../../components/useConfirm';
 import {MarkSheet} from './MarkSheet';
 
 type Props = {customer: CustomerProfile};
 
 export const ProfileActions = ({customer}: Props) => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const [eraseCustomer] = useEraseCustomerMutation();
   const [marking, setMarking] = useState<MarkKind>();
   const {id, name, mark} = customer;
 
-  const erase = useAction(async () => {
-    const confirmed = await confirm({
+  const erase = useConfirmedAction(
+    {
       title: t('customers.erase.title', {name}),
       message: t('customers.erase.message'),
       confirmLabel: t('customers.erase.confirm'),
       danger: true,
-    });
-    if (!confirmed) return;
-    await eraseCustomer({params: {id}}).unwrap();
-    toast.success(t('customers.erase.done'));
-  });
+    },
+    async () => {
+      await eraseCustomer({params: {id}}).unwrap();
+      toast.success(t('customers.erase.done'));
+    },
+  );
 
   return (
     <Stack gap={8}>

@@ -2,6 +2,7 @@ import {oneNight} from '@ropeline/core/ranges';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDashboardQuery} from '../../api/reports';
 import {Columns} from '../../components/Columns';
 import {IconButton} from '../../components/IconButton';
 import {NightPicker} from '../../components/NightPicker';
@@ -17,7 +18,6 @@ import {EntranceTiles} from './EntranceTiles';
 import {NightHero} from './NightHero';
 import {RevenueCard} from './RevenueCard';
 import {SetupGuide} from './SetupGuide';
-import {useDashboard} from './useDashboard';
 
 export const DashboardScreen = () => {
   const {t} = useTranslation();
@@ -25,7 +25,7 @@ export const DashboardScreen = () => {
   const venue = useVenue();
   const {split} = useLayout();
   const [night, setNight] = useNightParam();
-  const query = useDashboard(night);
+  const query = useDashboardQuery({query: {night}});
   const picker = <NightPicker night={night} onChange={setNight} />;
 
   return (

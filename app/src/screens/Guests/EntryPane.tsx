@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {SubmitButton} from '../../components/form/SubmitButton';
+import {useCloseGuard} from '../../components/form/useLeaveGuard';
 import type {Submission} from '../../components/form/useSchemaForm';
 import {IconButton} from '../../components/IconButton';
 import {themedStyles} from '../../constants/palette';
@@ -23,6 +24,7 @@ export const EntryPane = ({ref, header, onClose, ...props}: Props) => {
   const styles = useStyles();
   const {form, title, submitLabel} = useEntryForm(props);
   useImperativeHandle(ref, () => form);
+  useCloseGuard(form.unsaved);
   return (
     <>
       <ScrollView

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useRemoveGuestEntryMutation} from '../../api/guests';
 import {Button} from '../../components/Button';
 import {toast} from '../../components/toast';
-import {useConfirm} from '../../components/useConfirm';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useConfirmedAction} from '../../components/useConfirm';
 
 type Props = {
   entry: GuestEntry;
@@ -15,34 +14,31 @@ type Props = {
 
 export const RemoveEntryButton = ({entry, onConfirmed, onRemoved}: Props) => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
-  const [remove] = useRemoveGuestEntryMutation();
+  const [removeEntry] = useRemoveGuestEntryMutation();
   const {id, name, allTime} = entry;
-  const {run, busy, notice} = useSheetAction(async () => {
-    const isConfirmed = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('guests.remove.title', {name}),
       message: t(
         allTime ? 'guests.remove.allTimeMessage' : 'guests.remove.message',
       ),
       confirmLabel: t('common.remove'),
       danger: true,
-    });
-    if (!isConfirmed) return;
-    onConfirmed();
-    await remove({params: {id}}).unwrap();
-    toast.success(t('guests.remove.done', {name}));
-    onRemoved();
-  });
+    },
+    async () => {
+      onConfirmed();
+      await removeEntry({params: {id}}).unwrap();
+      toast.success(t('guests.remove.done', {name}));
+      onRemoved();
+    },
+  );
   return (
-    <>
-      {notice}
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={t('guests.remove.action')}
-        busy={busy}
-        onPress={run}
-      />
-    </>
+    <Button
+      variant="danger"
+      icon={Trash}
+      label={t('guests.remove.action')}
+      busy={remove.busy}
+      onPress={remove.run}
+    />
   );
 };

@@ -11,7 +11,7 @@ import {Inline} from '../../components/Inline';
 import {Segments} from '../../components/Segments';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useConfirm} from '../../components/useConfirm';
+import {useConfirmedAction} from '../../components/useConfirm';
 import {usePrinting} from '../../components/usePrinting';
 import type {Printer} from '../../printing/printers';
 import {testPage} from '../../printing/receipts';
@@ -37,19 +37,18 @@ export const PrinterCard = ({
   const {t} = useTranslation();
   const venue = useVenue();
   const now = useNow(MINUTE_MS);
-  const confirm = useConfirm();
   const {print, printing} = usePrinting();
   const {name} = printer;
 
-  const remove = async () => {
-    const confirmed = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('printers.remove.title', {name}),
       message: t('printers.remove.message'),
       confirmLabel: t('common.remove'),
       danger: true,
-    });
-    if (confirmed) onRemove(printer);
-  };
+    },
+    () => onRemove(printer),
+  );
 
   return (
     <Card
@@ -94,7 +93,7 @@ export const PrinterCard = ({
           icon={Trash}
           variant="quiet"
           label={t('printers.remove.action', {name})}
-          onPress={remove}
+          onPress={remove.run}
         />
       </Inline>
     </Card>

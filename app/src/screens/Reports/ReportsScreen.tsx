@@ -34,10 +34,7 @@ export const ReportsScreen = () => {
   const [exporting, setExporting] = useState(false);
   const {Figures} = AREAS[area] ?? AREAS[0];
 
-  const query = useReportQuery(
-    {query: range},
-    {refetchOnMountOrArgChange: true},
-  );
+  const query = useReportQuery({query: range});
   const {refetch} = query;
   useFocusEffect(
     useCallback(() => {

@@ -11,7 +11,7 @@ import {Button} from '../../components/Button';
 import {Inline} from '../../components/Inline';
 import {Notice} from '../../components/Notice';
 import {Stack} from '../../components/Stack';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useAction} from '../../components/useAction';
 import {useNow, useTonight} from '../../store/clock';
 import {useCan, useOnline} from '../../store/hooks';
 import {useBook, useDoor} from '../../sync/useDoor';
@@ -32,9 +32,7 @@ export const FloorActions = ({reservation, onMoved}: Props) => {
     useCan('reservations.edit') && isActiveReservation(reservation.status);
   const [open, setOpen] = useState<'seat' | 'move'>();
   const close = () => setOpen(undefined);
-  const undo = useSheetAction(async (checkInId: string) =>
-    door?.undo(checkInId),
-  );
+  const undo = useAction(async (checkInId: string) => door?.undo(checkInId));
 
   const row = book?.reservations.get(reservation.id);
   const party =
@@ -47,7 +45,6 @@ export const FloorActions = ({reservation, onMoved}: Props) => {
 
   return (
     <Stack gap={8}>
-      {undo.notice}
       {!online && party && party.arrived !== reservation.arrivedCount && (
         <Notice
           tone="amber"

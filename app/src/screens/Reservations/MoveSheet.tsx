@@ -10,8 +10,8 @@ import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
 import {Sheet} from '../../components/Sheet';
 import {toast} from '../../components/toast';
+import {useAction} from '../../components/useAction';
 import {useConfirm} from '../../components/useConfirm';
-import {useSheetAction} from '../../components/useSheetAction';
 import {joinDetails} from '../../utils/format';
 import {FloorGrid} from '../Tables/FloorGrid';
 import {TableButton} from '../Tables/TableButton';
@@ -32,7 +32,7 @@ export const MoveSheet = ({reservation, onMoved, onClose}: Props) => {
   const board = useTableBoardQuery({query: {night}});
   const [editReservation] = useEditReservationMutation();
 
-  const move = useSheetAction(async ({id: tableId, label, capacity}: Table) => {
+  const move = useAction(async ({id: tableId, label, capacity}: Table) => {
     const confirmed =
       !isOverCapacity(partySize, capacity) ||
       (await confirm({
@@ -63,7 +63,6 @@ export const MoveSheet = ({reservation, onMoved, onClose}: Props) => {
         t('reservations.guests', {count: partySize}),
         holdText(reservation),
       )}
-      footer={move.notice}
       onClose={onClose}>
       <QueryView query={board}>
         {() =>

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {MarkNotice} from '../../components/MarkNotice';
 import {Sheet} from '../../components/Sheet';
 import {Stepper} from '../../components/Stepper';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useAction} from '../../components/useAction';
 
 type Props = {
   reservation: Reservation;
@@ -24,7 +24,7 @@ export const SeatSheet = ({
   const [picked, setPicked] = useState(awaited);
   // A door may let some of the party in while this is open.
   const count = Math.min(picked, awaited);
-  const seat = useSheetAction(() => onSeat(count).then(onClose));
+  const seat = useAction(() => onSeat(count).then(onClose));
 
   return (
     <Sheet
@@ -47,7 +47,6 @@ export const SeatSheet = ({
         max={awaited}
         onChange={setPicked}
       />
-      {seat.notice}
     </Sheet>
   );
 };

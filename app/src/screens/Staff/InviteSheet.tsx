@@ -10,8 +10,8 @@ import {DetailRow} from '../../components/DetailRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {toast} from '../../components/toast';
-import {useConfirm} from '../../components/useConfirm';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useAction} from '../../components/useAction';
+import {useConfirmedAction} from '../../components/useConfirm';
 import {useFormat} from '../../store/useFormat';
 
 type Props = {invite: Invite; onClose: () => void};
@@ -22,27 +22,27 @@ export const InviteSheet = ({
 }: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const confirm = useConfirm();
   const [resendInvite] = useResendInviteMutation();
   const [revokeInvite] = useRevokeInviteMutation();
 
-  const resend = useSheetAction(async () => {
+  const resend = useAction(async () => {
     await resendInvite({params: {id}}).unwrap();
     toast.success(t('staff.invite.sent', {email}));
     onClose();
   });
-  const revoke = useSheetAction(async () => {
-    const confirmed = await confirm({
+  const revoke = useConfirmedAction(
+    {
       title: t('staff.invite.revokeTitle'),
       message: t('staff.invite.revokeMessage', {email}),
       confirmLabel: t('staff.invite.revoke'),
       danger: true,
-    });
-    if (!confirmed) return;
-    await revokeInvite({params: {id}}).unwrap();
-    toast.success(t('staff.invite.revoked'));
-    onClose();
-  });
+    },
+    async () => {
+      await revokeInvite({params: {id}}).unwrap();
+      toast.success(t('staff.invite.revoked'));
+      onClose();
+    },
+  );
 
   return (
     <Sheet
@@ -51,8 +51,6 @@ export const InviteSheet = ({
       onClose={onClose}
       footer={
         <>
-          {resend.notice}
-          {revoke.notice}
           <Button
             icon={Send}
             label={t('staff.invite.resend')}

@@ -9,15 +9,13 @@ import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {Notice} from '../../components/Notice';
 import {toast} from '../../components/toast';
-import {useConfirm} from '../../components/useConfirm';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useConfirmedAction} from '../../components/useConfirm';
 import {RoleField} from './RoleField';
 
 type Props = {member: StaffMember; isLastOwner: boolean; onClose: () => void};
 
 export const MemberSheet = ({member, isLastOwner, onClose}: Props) => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const [editMember] = useEditMemberMutation();
   const {id, displayName: name, role} = member;
 
@@ -32,18 +30,19 @@ export const MemberSheet = ({member, isLastOwner, onClose}: Props) => {
       onClose();
     },
   });
-  const deactivate = useSheetAction(async () => {
-    const confirmed = await confirm({
+  const deactivate = useConfirmedAction(
+    {
       title: t('staff.member.deactivateTitle', {name}),
       message: t('staff.member.deactivateMessage'),
       confirmLabel: t('staff.member.deactivate'),
       danger: true,
-    });
-    if (!confirmed) return;
-    await editMember({params: {id}, body: {active: false}}).unwrap();
-    toast.success(t('staff.member.deactivated', {name}));
-    onClose();
-  });
+    },
+    async () => {
+      await editMember({params: {id}, body: {active: false}}).unwrap();
+      toast.success(t('staff.member.deactivated', {name}));
+      onClose();
+    },
+  );
 
   return (
     <FormSheet
@@ -63,7 +62,6 @@ export const MemberSheet = ({member, isLastOwner, onClose}: Props) => {
       ) : (
         <>
           <RoleField form={form} name="role" label={t('staff.fields.role')} />
-          {deactivate.notice}
           <Button
             variant="danger"
             icon={UserX}

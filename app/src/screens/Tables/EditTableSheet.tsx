@@ -9,15 +9,13 @@ import {NumberField} from '../../components/form/NumberField';
 import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {toast} from '../../components/toast';
-import {useConfirm} from '../../components/useConfirm';
-import {useSheetAction} from '../../components/useSheetAction';
+import {useConfirmedAction} from '../../components/useConfirm';
 import {SectionField} from './SectionField';
 
 type Props = {table: Table; sections: string[]; onClose: () => void};
 
 export const EditTableSheet = ({table, sections, onClose}: Props) => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
   const [editTable] = useEditTableMutation();
   const [removeTable] = useRemoveTableMutation();
   const {id, label} = table;
@@ -30,20 +28,21 @@ export const EditTableSheet = ({table, sections, onClose}: Props) => {
       onClose();
     },
   });
-  const remove = useSheetAction(async () => {
-    const confirmed = await confirm({
+  const remove = useConfirmedAction(
+    {
       title: t('tables.remove.title', {label}),
       message: t('tables.remove.message'),
       confirmLabel: t('common.remove'),
       danger: true,
-    });
-    if (!confirmed) return;
-    const {retired} = await removeTable({params: {id}}).unwrap();
-    toast.success(
-      t(retired ? 'tables.remove.retired' : 'tables.remove.deleted', {label}),
-    );
-    onClose();
-  });
+    },
+    async () => {
+      const {retired} = await removeTable({params: {id}}).unwrap();
+      toast.success(
+        t(retired ? 'tables.remove.retired' : 'tables.remove.deleted', {label}),
+      );
+      onClose();
+    },
+  );
 
   return (
     <FormSheet
@@ -71,7 +70,6 @@ export const EditTableSheet = ({table, sections, onClose}: Props) => {
         label={t('tables.fields.section')}
         sections={sections}
       />
-      {remove.notice}
       <Button
         variant="danger"
         icon={Trash}

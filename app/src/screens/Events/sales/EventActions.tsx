@@ -19,8 +19,7 @@ import {MenuRow} from '../../../components/MenuRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {toast} from '../../../components/toast';
-import {useAction} from '../../../components/useAction';
-import {useConfirm} from '../../../components/useConfirm';
+import {useConfirmedAction} from '../../../components/useConfirm';
 import {useGo} from '../../../navigation/useGo';
 import {useNow} from '../../../store/clock';
 import {CompSheet} from '../tickets/CompSheet';
@@ -35,7 +34,6 @@ export const EventActions = ({event, onDeleted}: Props) => {
   const {t} = useTranslation();
   const go = useGo();
   const now = useNow(MINUTE_MS);
-  const confirm = useConfirm();
   const [closeEvent] = useCloseEventMutation();
   const [deleteEvent] = useDeleteEventMutation();
   const [sheet, setSheet] = useState<keyof typeof sheets | null>(null);
@@ -50,28 +48,30 @@ export const EventActions = ({event, onDeleted}: Props) => {
   const isDeletable =
     status === 'draft' && event.totals.sold + event.imported.count === 0;
 
-  const close = useAction(async () => {
-    const confirmed = await confirm({
+  const close = useConfirmedAction(
+    {
       title: t('events.close.title'),
       message: t('events.close.message'),
       confirmLabel: t('events.close.action'),
-    });
-    if (!confirmed) return;
-    await closeEvent({params: {id}}).unwrap();
-    toast.success(t('events.saleStates.closed'));
-  });
-  const remove = useAction(async () => {
-    const confirmed = await confirm({
+    },
+    async () => {
+      await closeEvent({params: {id}}).unwrap();
+      toast.success(t('events.saleStates.closed'));
+    },
+  );
+  const remove = useConfirmedAction(
+    {
       title: t('events.delete.title'),
       message: t('events.delete.message', {name}),
       confirmLabel: t('common.delete'),
       danger: true,
-    });
-    if (!confirmed) return;
-    await deleteEvent({params: {id}}).unwrap();
-    toast.success(t('events.delete.done'));
-    onDeleted?.();
-  });
+    },
+    async () => {
+      await deleteEvent({params: {id}}).unwrap();
+      toast.success(t('events.delete.done'));
+      onDeleted?.();
+    },
+  );
 
   return (
     <Section title={t('events.manage')}>

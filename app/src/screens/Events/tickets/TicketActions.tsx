@@ -19,8 +19,7 @@ import {Button} from '../../../components/Button';
 import {Inline} from '../../../components/Inline';
 import {MenuRow} from '../../../components/MenuRow';
 import {RowGroup} from '../../../components/RowGroup';
-import {useAction} from '../../../components/useAction';
-import {useConfirm} from '../../../components/useConfirm';
+import {useConfirmedAction} from '../../../components/useConfirm';
 import {usePrinting} from '../../../components/usePrinting';
 import {ticketReceipt} from '../../../printing/receipts';
 import {useVenue} from '../../../store/hooks';
@@ -32,7 +31,6 @@ type Props = {ticket: TicketDetail};
 export const TicketActions = ({ticket}: Props) => {
   const {t} = useTranslation();
   const venue = useVenue();
-  const confirm = useConfirm();
   const {print, printing} = usePrinting();
   const [voidTicket] = useVoidTicketMutation();
   const [refundTicket] = useRefundTicketMutation();
@@ -52,15 +50,17 @@ export const TicketActions = ({ticket}: Props) => {
         reprint: true,
       }),
     );
-  const block = useAction(async () => {
-    const confirmed = await confirm({
+  const block = useConfirmedAction(
+    {
       title: t('tickets.void.title'),
       message: t('tickets.void.message'),
       confirmLabel: t('tickets.void.action'),
       danger: true,
-    });
-    if (confirmed) await voidTicket({params: {id}}).unwrap();
-  });
+    },
+    async () => {
+      await voidTicket({params: {id}}).unwrap();
+    },
+  );
 
   return (
     <>
