@@ -108,14 +108,13 @@ const sellTickets = async (
           submission: orderId,
           status: 'issued' as const,
           heldUntil: createdAt,
-          venueId: venue.id,
-          lines: JSON.stringify([
+          lines: [
             {
               ticketTypeId: type.id,
               ...pick(type, ['name', 'priceCents']),
               quantity: 1,
             },
-          ]),
+          ],
         },
         sale: {
           id: saleId,
@@ -142,10 +141,11 @@ const sellTickets = async (
       };
     },
   );
-  await trx
-    .insertInto('orders')
-    .values(purchases.map(({order}) => order))
-    .execute();
+  await insertRows(
+    'orders',
+    venue.id,
+    purchases.map(({order}) => order),
+  ).execute(trx);
   await insertRows(
     'sales',
     venue.id,

@@ -1,6 +1,6 @@
+import {readdirSync} from 'node:fs';
 import {can, ROLES} from '@ropeline/core/permissions';
 import {difference} from 'es-toolkit';
-import {en} from '../../app/src/locales/en';
 import {addressOf, memberScreens, signedOutScreens} from '../screens/catalogue';
 import {declaredScreens} from '../screens/declaredScreens';
 import {startTour} from '../screens/tour';
@@ -9,12 +9,15 @@ import {friday} from '../support/times';
 import {accessibilityFindings, signIn} from './support/actions';
 import {expect, test} from './support/fixtures';
 
+const AREAS = readdirSync(
+  new URL('../../app/src/locales/en', import.meta.url),
+).map(file => file.replace('.ts', ''));
 // i18next shows a missing text as its key, and a missing value as its placeholder.
 const UNFINISHED_TEXT = new RegExp(
-  `\\b(${Object.keys(en).join('|')})\\.[a-z][\\w.]+|\\{\\{.*?\\}\\}|\\b(undefined|null|NaN)\\b|\\[object `,
+  `\\b(${AREAS.join('|')})\\.[a-z][\\w.]+|\\{\\{.*?\\}\\}|\\b(undefined|null|NaN)\\b|\\[object `,
   'g',
 );
-const FAILURES = ['forbiddenTitle', 'unexpectedTitle', 'loadTitle'];
+const FAILURES = ['No permission', 'This screen stopped', 'This didn’t load'];
 
 const readWords = () =>
   [
@@ -44,8 +47,8 @@ const visitAll = async (page, tour, entries, venue) => {
     const words = await page.evaluate(readWords);
     const failures = [
       ...FAILURES,
-      ...(screen === 'NotFound' ? [] : ['notFoundTitle']),
-    ].filter(failure => words.split('\n').includes(en.errors[failure]));
+      ...(screen === 'NotFound' ? [] : ['Nothing here']),
+    ].filter(failure => words.split('\n').includes(failure));
 
     expect.soft(page.url(), path).toContain(address);
     expect

@@ -1,5 +1,5 @@
 import {scanResult, searchDoor, typeCode} from '../e2e/steps/door';
-import {button, text} from '../e2e/support/actions';
+import {text} from '../e2e/support/actions';
 import {inTurn, openRow, press} from './moves';
 
 const scan = codeOf => async (page, venue) => {
@@ -12,10 +12,7 @@ const find =
   (page, {rows}) =>
     searchDoor(page, rows[row].name);
 
-const checkIn =
-  row =>
-  (page, {rows}) =>
-    button(page, `Check in ${rows[row].name}`).first().click();
+const openParty = openRow('reservation');
 
 const openCharge = inTurn(
   press(/^Charge cover/),
@@ -44,7 +41,7 @@ export const doorScreens = [
   {
     screen: 'Door',
     path: 'door/reservations',
-    states: {party: openRow('reservation'), arrival: checkIn('reservation')},
+    states: {party: openParty, arrival: inTurn(openParty, press('Check in'))},
   },
   {
     screen: 'Door',

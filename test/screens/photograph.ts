@@ -13,6 +13,7 @@ const hiddenHeight = () => {
   return Math.max(
     0,
     ...[...(top ?? document).querySelectorAll('div')]
+      .filter(box => box.checkVisibility({visibilityProperty: true}))
       .filter(box => /auto|scroll/.test(getComputedStyle(box).overflowY))
       .map(box => box.scrollHeight - box.clientHeight),
   );
