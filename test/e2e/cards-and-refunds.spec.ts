@@ -124,7 +124,9 @@ test('cash that replaces a card whose result never came is the only money kept',
   await expect.poll(() => server.payments.charges.size).toBe(chargesBefore + 1);
 
   await context.setOffline(true);
-  await answer(page, 'Take cash instead');
+  await expect(heading(page, 'No result yet')).toBeVisible();
+  await answer(page, 'Cancel');
+  await answer(page, 'Cash');
   await expectPaid(page, '$14.00 paid in cash');
   server.payments.settle();
   await context.setOffline(false);

@@ -1,14 +1,12 @@
 import type {DoorSale} from '@ropeline/core/contract/doorRows';
 import type {SaleItem} from '@ropeline/core/contract/operations';
-import {quoteRefusal, quoteSale} from '@ropeline/core/door/quotes';
+import {quoteRefusal} from '@ropeline/core/door/quotes';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
-import {useNow} from '../../../store/clock';
 import {CardPayment} from '../../Payments/CardPayment';
-import {useLiveBook} from '../hub/useHub';
 import {PayButtons} from './PayButtons';
 import {PromotionPicker} from './PromotionPicker';
 import {Total} from './Total';
@@ -38,16 +36,14 @@ export const ChargeSheet = ({
   ...given
 }: Props) => {
   const {t} = useTranslation();
-  const book = useLiveBook();
   const [promotionId, setPromotionId] = useState(given.promotionId ?? null);
-  const goods = {item, promotionId};
-  const quote = quoteSale(book, goods, useNow());
-  const {amountCents = 0, discountCents = 0, heads = 0} = quote?.figures ?? {};
-  const till = useTill(goods, amountCents, sale => {
+  const till = useTill({item, promotionId}, sale => {
     onPaid?.(sale);
     onClose();
   });
 
+  const {quote} = till;
+  const {amountCents = 0, discountCents = 0, heads = 0} = quote?.figures ?? {};
   const refusal = quoteRefusal(quote, amountCents);
   const problem = refusal ? t(`queue.refusals.${refusal}`) : till.failure;
   const sheet = {title, subtitle, onClose};

@@ -1,17 +1,19 @@
 import type {DoorSale} from '@ropeline/core/contract/doorRows';
 import type {SaleItem} from '@ropeline/core/contract/operations';
+import {quoteSale} from '@ropeline/core/door/quotes';
 import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {useAction} from '../../../components/useAction';
 import {useDevice} from '../../../device/useDevice';
-import {useHub} from '../hub/useHub';
+import {useNow} from '../../../store/clock';
+import {useHub, useLiveBook} from '../hub/useHub';
 import {whyNotSaved} from '../hub/useSaving';
 
 type Goods = {item: SaleItem; promotionId: string | null};
 type Bill = Goods & {amountCents: number};
-/** `replaces` names an earlier card whose result never came. */
+/** `replaces` names the first card whose result never came. */
 type Attempt = {localId: string; replaces: string | null};
 
 const newAttempt = (replaces: string | null = null) => ({
@@ -19,19 +21,16 @@ const newAttempt = (replaces: string | null = null) => ({
   replaces,
 });
 
-/** Takes the money for what is on screen, in cash or by card. */
-export const useTill = (
-  goods: Goods,
-  amountCents: number,
-  onPaid: (sale: DoorSale) => void,
-) => {
+/** Prices what is on screen and takes the money, in cash or by card. */
+export const useTill = (goods: Goods, onPaid: (sale: DoorSale) => void) => {
   const {t} = useTranslation();
   const {door, setLastSale} = useHub();
   const {feedback} = useDevice();
   const [attempt, setAttempt] = useState<Attempt>(newAttempt);
   const [onCard, setOnCard] = useState<Bill | null>(null);
   const [failure, setFailure] = useState<{goods: Goods; message: string}>();
-  const bill = {...goods, amountCents};
+  const quote = quoteSale(useLiveBook(), {...goods, ...attempt}, useNow());
+  const bill = {...goods, amountCents: quote?.figures.amountCents ?? 0};
 
   const finish = (sale: DoorSale) => {
     feedback.signal('admitted');
@@ -56,13 +55,14 @@ export const useTill = (
 
   // A card spends its localId, whatever became of it.
   const leaveCard = (replaces?: string | null) => {
-    const next = newAttempt(replaces ?? attempt.replaces);
+    const next = newAttempt(attempt.replaces ?? replaces);
     setAttempt(next);
     setOnCard(null);
     return next;
   };
 
   return {
+    quote,
     busy: cash.busy,
     failure: isEqual(failure?.goods, goods) ? failure?.message : undefined,
     takeCash: () => cash.run({...bill, ...attempt}),

@@ -1,7 +1,6 @@
 import {isActiveReservation, isFreeAt} from '@ropeline/core/arrivals';
 import type {DoorEntry} from '@ropeline/core/contract/doorRows';
 import type {Book} from '@ropeline/core/door/Book';
-import {coverInForce} from '@ropeline/core/door/offers';
 import {partyState, type Party} from '@ropeline/core/door/parties';
 import {describeTicket} from '@ropeline/core/door/verdicts';
 import {compact} from 'es-toolkit';
@@ -95,9 +94,7 @@ export const describeParty = (
 ) => {
   const state = partyState(book, party, now);
   const {badges, ...particulars} = particularsOf(book, party, now, format);
-  const isUnpaid =
-    state.headsDue > 0 &&
-    coverInForce(book, 'guest_list', state.lastArrivalAt ?? now) !== undefined;
+  const isUnpaid = state.headsDue > 0;
   const unpaid: Badge | false = isUnpaid && {
     label: t('door.party.unpaid', {count: state.headsDue}),
     tone: 'red',

@@ -1,10 +1,13 @@
+import type {DoorEntry} from '@ropeline/core/contract/doorRows';
+import {coverInForce} from '@ropeline/core/door/offers';
 import {headsDue, type Party} from '@ropeline/core/door/parties';
+import {MINUTE_MS} from '@ropeline/core/nights';
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {toast} from '../../../components/toast';
 import {useDevice} from '../../../device/useDevice';
-import {useTonight} from '../../../store/clock';
+import {useNow, useTonight} from '../../../store/clock';
 import {useCan} from '../../../store/hooks';
 import {useHub} from '../hub/useHub';
 import {useSaving} from '../hub/useSaving';
@@ -24,6 +27,7 @@ export const usePartyActions = () => {
   const {door, book} = useHub();
   const {feedback} = useDevice();
   const night = useTonight();
+  const now = useNow(MINUTE_MS);
   const mayCharge = useCan('door.charge');
   const saving = useSaving();
   const admit = useAdmit(useDoorEvents().eventIds);
@@ -43,6 +47,11 @@ export const usePartyActions = () => {
     await act().finally(() => busyIds.current.delete(id));
   };
 
+  // With no cover set, Charge opens to say so.
+  const opensCharge = (entry: DoorEntry) =>
+    headsDue(book, entry, night) > 0 ||
+    (!entry.comp && !coverInForce(book, 'guest_list', now));
+
   const letIn = (party: Party, count: number) =>
     once(party, async () => {
       const {source, row} = party;
@@ -51,8 +60,8 @@ export const usePartyActions = () => {
         door.arrive(source, row.id, count),
         'admitted',
       );
-      const owes = source === 'guest_list' && headsDue(book, row, night) > 0;
-      if (saved && owes && mayCharge) show('charge', party);
+      if (saved && mayCharge && source === 'guest_list' && opensCharge(row))
+        show('charge', party);
     });
 
   const arrive = ({party, name, awaited, mark}: ShownParty) => {
