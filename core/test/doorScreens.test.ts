@@ -6,6 +6,7 @@ import {headsDue} from '../src/door/parties';
 import {newSightings} from '../src/door/sightings';
 import {listTotals, reservationTotals} from '../src/door/snapshots';
 import {headsToCharge, withoutHeads, withTap} from '../src/door/taps';
+import {judgeScan} from '../src/door/verdicts';
 import {instantInNight} from '../src/nights';
 
 const FRIDAY = '2027-01-15';
@@ -77,6 +78,17 @@ test('a party owes only for the heads that came while a cover applied', () => {
     ),
   });
   expect(headsDue(book, entry, FRIDAY)).toBe(4);
+});
+
+test('a ticket used before its event was moved is amber, though the copy lacks that night', () => {
+  const book = new Book({
+    venue,
+    events: [{id: 'event', night: FRIDAY, endsAt: friday('04:00')}],
+    tickets: [{id: 'used', eventId: 'event', status: 'checked_in'}],
+  });
+  expect(
+    judgeScan(book, {ticket: {id: 'used'}, at: friday('23:00')}).reason,
+  ).toBe('already_used');
 });
 
 test('a door is asked about its events only when there is a new choice', () => {

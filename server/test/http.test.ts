@@ -61,6 +61,15 @@ test('an unknown path is JSON for a program and a page for a person', async () =
   expect(await page.text()).toContain('<h1>Page not found</h1>');
 });
 
+test('one address gets 1,200 requests a minute, pages included, and others go on', async () => {
+  const statusFor = async (remoteAddress, url) =>
+    (await server.app.inject({url, remoteAddress})).statusCode;
+  for (let count = 0; count < 1200; count++) await statusFor('127.0.0.2', '/');
+  for (const url of ['/health', '/e/unknown', '/password/unknown'])
+    expect(await statusFor('127.0.0.2', url)).toBe(429);
+  expect(await statusFor('127.0.0.3', '/health')).toBe(200);
+});
+
 test('settings are refused with one line for each mistake', () => {
   const env = {
     DATABASE_URL: 'mysql://db',

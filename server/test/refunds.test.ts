@@ -11,6 +11,7 @@ import {scan, send, walkUp} from '../../test/support/operations';
 import {addEvent} from '../../test/support/rows';
 import {SATURDAY, saturday} from '../../test/support/times';
 import {openVenue} from '../../test/support/venue';
+import {insertRows} from '../src/db/bulk';
 import {soon, useGateway} from './useGateway';
 
 const {gateway, server, club, revenue, statuses} = await useGateway();
@@ -145,6 +146,28 @@ describe('a cancelled event', () => {
     await club.owner.call('POST', `/events/${event.id}/cancel`);
     await alterOrders('drop constraint broken');
     expect((await server.mailbox.take(email)).subject).toContain('cancelled');
+  });
+
+  test('reaches every order, over several steps', async () => {
+    const event = await addEvent(club);
+    const orders = range(201).map(index => ({
+      eventId: event.id,
+      submission: String(index),
+      origin: 'comp',
+      status: 'issued',
+      lines: [],
+      buyerName: 'Guest',
+      heldUntil: event.startsAt,
+      createdAt: event.startsAt,
+    }));
+    await insertRows('orders', club.venue.id, orders).execute(server.db);
+    await club.owner.post(`/events/${event.id}/cancel`);
+    await soon(() => club.rows('eventCancellations')).toEqual([]);
+    expect(
+      (await club.rows('orders')).filter(
+        order => order.mailDueAt || order.mailAttempts > 0,
+      ),
+    ).toHaveLength(201);
   });
 
   test('refunds every card, shows progress, and resumes with those that failed', async () => {

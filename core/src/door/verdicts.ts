@@ -42,7 +42,9 @@ const ticketRefusal = (
   if (ticket.status === 'refunded' || ticket.status === 'void')
     return ticket.status;
   if (eventIds && !eventIds.includes(ticket.eventId)) return 'wrong_event';
-  return standingScan(book, ticket.id) ? 'already_used' : undefined;
+  return ticket.status === 'checked_in' || standingScan(book, ticket.id)
+    ? 'already_used'
+    : undefined;
 };
 
 export const describeTicket = (
