@@ -8,6 +8,15 @@ export const openDoorTab = (page, name) =>
 export const scanResult = page =>
   page.getByRole('alert', {name: 'Scan result'});
 
+const COLOURS = {
+  green: 'rgb(31, 197, 102)',
+  amber: 'rgb(255, 193, 7)',
+  red: 'rgb(198, 40, 40)',
+};
+
+export const expectColour = (page, colour) =>
+  expect(scanResult(page)).toHaveCSS('background-color', COLOURS[colour]);
+
 export const typeCode = async (page, code) => {
   await field(page, 'Ticket code').fill(code);
   await field(page, 'Ticket code').press('Enter');
