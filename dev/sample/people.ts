@@ -1,6 +1,6 @@
 import type {Role} from '@ropeline/core/permissions';
 import {uniqBy} from 'es-toolkit';
-import type {Dice} from './dice';
+import {createDice, type Dice} from './dice';
 
 export const SAMPLE_PASSWORD = 'velvet-rope';
 
@@ -21,6 +21,7 @@ export const SAMPLE_STAFF = [
   staff('server', 'Jonah Reed'),
   staff('server', 'Lucía Paz', 'server2'),
   staff('promoter', 'Dex Monroe'),
+  staff('promoter', 'Nia Brooks', 'promoter2'),
 ];
 
 const FIRST_NAMES =
@@ -49,3 +50,6 @@ export const someGuests = (dice: Dice, count: number) =>
     ),
     guest => guest.phone,
   );
+
+/** The first is banned, and the others are on the all-time list. */
+export const REGULARS = someGuests(createDice('regulars'), 5);

@@ -9,12 +9,12 @@ import {
 import type {Role} from '@ropeline/core/permissions';
 import {searchTextOf} from '@ropeline/core/search';
 import {hashTicketCode, newTicketCode} from '@ropeline/core/ticketCodes';
-import {pick} from 'es-toolkit';
+import {differenceBy, pick} from 'es-toolkit';
 import {matchCustomers} from '../../server/src/customers/matchCustomers';
 import {insertRows} from '../../server/src/db/bulk';
 import type {Db} from '../../server/src/db/database';
 import type {Dice} from './dice';
-import {someGuests} from './people';
+import {REGULARS, someGuests} from './people';
 
 export type SampleNight = {
   venue: Venue;
@@ -165,7 +165,11 @@ const listGuests = async (
   const guests = await matchCustomers(
     trx,
     venue.id,
-    someGuests(dice, Math.ceil(size / 5)),
+    differenceBy(
+      someGuests(dice, Math.ceil(size / 5)),
+      REGULARS.slice(1),
+      guest => guest.phone,
+    ),
   );
   const entries = guests.map(guest => {
     const comp = dice.chance(0.35);

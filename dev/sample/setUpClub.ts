@@ -7,13 +7,7 @@ import {connectGateway} from '../../server/src/payments/accounts';
 import type {Services} from '../../server/src/services';
 import {changeVenue} from '../../server/src/venues/lock';
 import {createVenue} from '../../server/src/venues/venues';
-import {createDice} from './dice';
-import {
-  SAMPLE_OWNER,
-  SAMPLE_PASSWORD,
-  SAMPLE_STAFF,
-  someGuests,
-} from './people';
+import {REGULARS, SAMPLE_OWNER, SAMPLE_PASSWORD, SAMPLE_STAFF} from './people';
 
 const tableRun = (
   prefix: string,
@@ -70,22 +64,16 @@ const addTablesAndPrices = async (
 };
 
 const addRegulars = async (trx: Db, venueId: string, createdAt: Date) => {
-  const regulars = await matchCustomers(
-    trx,
-    venueId,
-    someGuests(createDice('regulars'), 5),
-  );
+  const regulars = await matchCustomers(trx, venueId, REGULARS);
   await insertRows(
     'guestEntries',
     venueId,
-    regulars
-      .slice(1)
-      .map((guest, index) => ({
-        ...guest,
-        partySize: 1 + index,
-        comp: true,
-        createdAt,
-      })),
+    regulars.slice(1).map((guest, index) => ({
+      ...guest,
+      partySize: 1 + index,
+      comp: true,
+      createdAt,
+    })),
   ).execute(trx);
   await insertRows(
     'customerMarks',

@@ -8,7 +8,7 @@ import {
   reservedParties,
 } from '@ropeline/core/door/parties';
 import {quoteSale, saleFrom} from '@ropeline/core/door/quotes';
-import {MINUTE_MS} from '@ropeline/core/nights';
+import {DAY_MS, instantInNight, MINUTE_MS} from '@ropeline/core/nights';
 import {newTicketCode} from '@ropeline/core/ticketCodes';
 import type {Actor} from '../../server/src/accounts/authorize';
 import type {Db} from '../../server/src/db/database';
@@ -18,6 +18,7 @@ import {writeBook} from '../../server/src/door/writeBook';
 import type {SampleNight} from './planNight';
 
 const RUSH_MS = 300 * MINUTE_MS;
+const FLAGGED_MS = 8 * DAY_MS;
 
 /** A sample night is small enough for one page of each set. */
 const readNight = async (trx: Db, actor: Actor) => {
@@ -85,6 +86,11 @@ export const workNight = async (
       },
     };
   };
+  const shortlyAfter = (time: string) =>
+    (instantInNight(night, time, venue).getTime() -
+      opensAt.getTime() +
+      dice.between(0, 75) * MINUTE_MS) /
+    RUSH_MS;
   const split = (heads: number) => {
     const men = dice.between(0, heads);
     return {men, women: heads - men};
@@ -92,16 +98,17 @@ export const workNight = async (
 
   for (const {id, eventId} of book.tickets.all()) {
     if (book.events.get(eventId)?.night !== night) continue;
-    // Now and then two offline doors let one ticket in, which raises a flag.
-    for (const odds of [0.88, 0.001])
-      moment(odds)?.act({kind: 'admit', ticket: {id}});
+    moment(0.88)?.act({kind: 'admit', ticket: {id}});
   }
 
   for (const party of [
     ...listedParties(book, night),
     ...reservedParties(book, night),
   ]) {
-    const arrival = moment(0.8);
+    const arrival =
+      party.source === 'reservation'
+        ? moment(0.85, shortlyAfter(party.row.time))
+        : moment(0.8);
     if (!arrival || party.source === 'ticket') continue;
     const {id, partySize} = party.row;
     arrival.act({
@@ -147,6 +154,17 @@ export const workNight = async (
 
   for (let guest = 0; guest < size * 0.5; guest++)
     moment(1, dice.between(45, 110) / 100)?.act({kind: 'pass', delta: -1});
+
+  // What offline doors get wrong now and then, so that the manager has flags to review.
+  if (now.getTime() - opensAt.getTime() < FLAGGED_MS) {
+    const used = book.tickets.all().find(({status}) => status === 'checked_in');
+    if (used) moment(1)?.act({kind: 'admit', ticket: {id: used.id}});
+    moment(0.5)?.act({
+      kind: 'cash_sale',
+      item: {kind: 'cover_ga', men: 2, women: 1},
+      amountCents: 3500,
+    });
+  }
 
   await writeBook(trx, book);
   if (closesAt < now) await clearTables(trx, venue.id, night);
