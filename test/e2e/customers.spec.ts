@@ -32,7 +32,7 @@ test('a customer is found, banned, recognised by their number, and erased', asyn
     'Visits: 1, Last on Jan 15, 2027',
   );
   await expect(tile(page, 'Spend')).toContainText('$30');
-  await expect(group(page, 'Ticket · Friday Live')).toContainText('Checked in');
+  await expect(group(page, 'Friday Live')).toContainText('Checked in');
   await expect(group(page, 'Guest list')).toContainText('3 of 4 came');
 
   await button(page, 'Ban').click();

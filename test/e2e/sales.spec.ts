@@ -64,9 +64,9 @@ test('door staff reprint their own Sales offline, and a manager refunds it from 
   const office = await anotherDevice({viewport: LAPTOP});
   await signIn(office, club.owner, 'sales');
   await expect(group(office, 'Pre-sale ticket')).toBeVisible();
-  await button(office, 'Filter sales').click();
+  await button(office, 'Filters').click();
   await choose(office, 'Paid by', 'Cash');
-  await answer(office, 'Show sales');
+  await answer(office, 'Done');
   await expect(group(office, 'Pre-sale ticket')).toHaveCount(0);
   await fillIn(office, {'Receipt number': receiptNumber(cover.localId)});
   await expect(group(office, 'GA cover')).toHaveCount(1);

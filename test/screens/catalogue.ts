@@ -72,7 +72,7 @@ export const memberScreens = [
     states: {tables: press(/^Table: /)},
   },
   {screen: 'More', path: 'more'},
-  {screen: 'Sales', path: 'sales', states: {filters: press('Filter sales')}},
+  {screen: 'Sales', path: 'sales', states: {filters: press('Filters')}},
   {screen: 'Sale', path: 'sales/:sale', states: {refund: press('Refund')}},
   {screen: 'CloseOut', path: 'close-out'},
   {

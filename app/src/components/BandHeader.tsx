@@ -1,25 +1,27 @@
 import type {ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../constants/palette';
 import {GUTTER, radius} from '../constants/theme';
+import {useAppSelector} from '../store/hooks';
+import {selectMembership} from '../store/sessionSlice';
 import {Inline} from './Inline';
 import {Text} from './Text';
 
 type Props = {
   title: string;
+  /** Left out, the venue's name. */
   subtitle?: string;
   actions?: ReactNode;
-  /** Lines the title up with the content below. */
-  columnStyle: StyleProp<ViewStyle>;
 };
 
-export const BandHeader = ({title, subtitle, actions, columnStyle}: Props) => {
+export const BandHeader = ({title, subtitle, actions}: Props) => {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
+  const venue = useAppSelector(selectMembership)?.venue;
   return (
     <View style={[styles.band, {paddingTop: top}]}>
-      <Inline gap={8} style={[columnStyle, styles.row]}>
+      <Inline gap={8} style={styles.row}>
         <View style={styles.titles}>
           <Text
             role="heading"
@@ -28,11 +30,9 @@ export const BandHeader = ({title, subtitle, actions, columnStyle}: Props) => {
             numberOfLines={1}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="small" tone="onAccent" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <Text variant="small" tone="onAccent" numberOfLines={1}>
+            {subtitle ?? venue?.name}
+          </Text>
         </View>
         {actions}
       </Inline>

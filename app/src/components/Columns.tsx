@@ -1,6 +1,7 @@
 import {clamp} from 'es-toolkit';
-import {Children, isValidElement, useState, type ReactNode} from 'react';
+import {Children, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSize} from '../utils/useSize';
 
 type Props = {
   /** The narrowest that a column may be. */
@@ -18,17 +19,18 @@ export const Columns = ({
   children,
 }: Props) => {
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
+  const {width, onLayout} = useSize();
   const cells = Children.toArray(children);
-  const fitting = clamp(Math.floor(width / (minWidth + gap)), 1, max);
+  const fitting = clamp(
+    Math.floor((width || window.width) / (minWidth + gap)),
+    1,
+    max,
+  );
   // Four children in room for three look better as two rows of two.
   const count = Math.ceil(cells.length / Math.ceil(cells.length / fitting));
 
   return (
-    <View
-      // A hidden screen measures as zero.
-      onLayout={({nativeEvent: {layout}}) => setWidth(layout.width || width)}
-      style={[styles.columns, {margin: -gap / 2}]}>
+    <View onLayout={onLayout} style={[styles.columns, {margin: -gap / 2}]}>
       {cells.map((cell, index) => (
         <View
           key={isValidElement(cell) ? cell.key : index}

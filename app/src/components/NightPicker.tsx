@@ -74,6 +74,7 @@ export const NightPicker = ({night, onChange}: Props) => {
 
 const useStyles = themedStyles(palette => ({
   picker: {
+    minWidth: 280,
     padding: 2,
     borderRadius: radius.round,
     borderWidth: 1,

@@ -87,7 +87,7 @@ export const Overlay = ({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" tone="secondary">
+                <Text variant="small" tone="secondary" style={styles.subtitle}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -163,6 +163,7 @@ const useStyles = themedStyles(palette => ({
     paddingTop: 12,
     paddingBottom: 4,
   },
+  subtitle: {marginBottom: 8},
   fill: {flex: 1},
   content: {gap: 16, padding: GUTTER, paddingTop: 4},
   footer: {

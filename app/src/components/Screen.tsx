@@ -3,20 +3,27 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {themedStyles} from '../constants/palette';
 import {contentWidth, GUTTER} from '../constants/theme';
 import {useBottomInset} from '../navigation/useBottomInset';
+import {useIsTopLevel} from '../navigation/useIsTopLevel';
+import {useLayout} from '../utils/useLayout';
 import {BandHeader} from './BandHeader';
+import {Button} from './Button';
+import {Footer} from './Footer';
+import {HeaderButton, type ScreenAction} from './HeaderButton';
 import {InnerHeader} from './InnerHeader';
 import {OfflineStrip} from './OfflineStrip';
 
 export type ScreenProps = {
   title: string;
   subtitle?: string;
-  /** The orange band of a top-level screen, in place of the back button. */
+  /** The orange band in place of the back button. A top-level screen has it anyway. */
   band?: boolean;
-  /** Icon buttons at the header's right. */
+  /** Buttons at the header's right. */
   actions?: ReactNode;
+  /** What the screen is for: under the thumb on a phone, and in the header elsewhere. */
+  mainAction?: ScreenAction | false;
   /** Stays under the header: a search, segments or a night picker. */
   toolbar?: ReactNode;
-  /** Stays above the keyboard and the home bar: the main action. */
+  /** Stays above the keyboard and the home bar: a form's buttons. */
   footer?: ReactNode;
   /** False when the child scrolls by itself. It then gets no gutter either. */
   scroll?: boolean;
@@ -26,25 +33,36 @@ export type ScreenProps = {
 
 export const Screen = ({
   band,
+  actions,
+  mainAction,
   toolbar,
   footer,
   scroll = true,
-  width = band ? 'wide' : 'narrow',
+  width = 'narrow',
   children,
   ...header
 }: ScreenProps) => {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
+  const {split} = useLayout();
+  const Header = useIsTopLevel() || band ? BandHeader : InnerHeader;
   const column = [styles.column, {maxWidth: contentWidth[width]}];
+  const buttons = mainAction && !split ? <Button {...mainAction} /> : footer;
 
   return (
     <View style={[styles.page, {paddingBottom}]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {band ? (
-          <BandHeader {...header} columnStyle={column} />
-        ) : (
-          <InnerHeader {...header} />
-        )}
+        <Header
+          {...header}
+          actions={
+            <>
+              {actions}
+              {mainAction && split && (
+                <HeaderButton {...mainAction} alwaysLabelled />
+              )}
+            </>
+          }
+        />
         <OfflineStrip />
         {toolbar ? (
           <View style={[column, styles.toolbar]}>{toolbar}</View>
@@ -59,11 +77,7 @@ export const Screen = ({
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {footer ? (
-          <View style={styles.footerEdge}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          </View>
-        ) : null}
+        {buttons ? <Footer>{buttons}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -81,11 +95,4 @@ const useStyles = themedStyles(palette => ({
     zIndex: 1,
   },
   content: {flexGrow: 1, gap: 20, padding: GUTTER},
-  footerEdge: {borderTopWidth: 1, borderTopColor: palette.line},
-  footer: {
-    maxWidth: contentWidth.narrow,
-    gap: 12,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 12,
-  },
 }));

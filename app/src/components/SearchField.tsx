@@ -1,3 +1,4 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
@@ -13,17 +14,25 @@ type Props = {
   value: string;
   onChange: (value: string) => void;
   autoFocus?: boolean;
+  /** Adds a button that opens the list's filters. */
+  filter?: {isOn: boolean; onPress: () => void} | false;
 };
 
 const MAX_SEARCH_LENGTH = 100;
 
-export const SearchField = ({label, value, onChange, autoFocus}: Props) => {
+export const SearchField = ({
+  label,
+  value,
+  onChange,
+  autoFocus,
+  filter,
+}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {secondary} = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Inline style={[styles.field, focused && styles.focused]}>
+    <Inline gap={8} style={[styles.field, focused && styles.focused]}>
       <Search size={20} color={secondary} />
       <Input
         role="searchbox"
@@ -46,6 +55,14 @@ export const SearchField = ({label, value, onChange, autoFocus}: Props) => {
           variant="quiet"
           label={t('common.clearSearch')}
           onPress={() => onChange('')}
+        />
+      )}
+      {filter && (
+        <IconButton
+          icon={ListFilter}
+          variant={filter.isOn ? 'main' : 'quiet'}
+          label={t('common.filters')}
+          onPress={filter.onPress}
         />
       )}
     </Inline>

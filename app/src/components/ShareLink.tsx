@@ -6,15 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {themedStyles} from '../constants/palette';
 import {radius} from '../constants/theme';
-import {useDevice} from '../device/useDevice';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 import {Inline} from './Inline';
 import {QrPicture} from './QrPicture';
 import {Stack} from './Stack';
 import {Text} from './Text';
-import {toast} from './toast';
-import {useAction} from './useAction';
+import {useLinkActions} from './useLinkActions';
 
 type Props = {title: string; url: string};
 
@@ -22,13 +20,8 @@ type Props = {title: string; url: string};
 export const ShareLink = ({title, url}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {sharing} = useDevice();
+  const {share, copy} = useLinkActions({title, url});
   const [showsCode, setShowsCode] = useState(false);
-  const share = useAction(async () => sharing.shareLink?.({title, url}));
-  const copy = useAction(async () => {
-    await sharing.copy(url);
-    toast.success(t('common.copied'));
-  });
 
   return (
     <Stack gap={12}>
@@ -37,20 +30,16 @@ export const ShareLink = ({title, url}: Props) => {
           {url}
         </Text>
       </View>
-      {sharing.shareLink && (
-        <Button
-          icon={Share}
-          label={t('events.link.share')}
-          onPress={share.run}
-        />
+      {share && (
+        <Button icon={Share} label={t('events.link.share')} onPress={share} />
       )}
       <Inline>
         <Button
           icon={Copy}
-          variant={sharing.shareLink ? 'outlined' : 'main'}
+          variant={share ? 'outlined' : 'main'}
           size="small"
           label={t('events.link.copy')}
-          onPress={copy.run}
+          onPress={copy}
           style={styles.half}
         />
         <Button

@@ -4,8 +4,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {themedStyles, usePalette} from '../constants/palette';
-import {radius, shadow} from '../constants/theme';
-import {useLayout} from '../utils/useLayout';
+import {radius, shadow, typeScale} from '../constants/theme';
+import {fittedSize} from '../utils/fittedSize';
+import {useSize} from '../utils/useSize';
 import {IconBadge} from './IconBadge';
 import {Inline} from './Inline';
 import {Text} from './Text';
@@ -22,9 +23,8 @@ type Props = {
   children?: ReactNode;
 };
 
-// A seven-figure amount has to fit half of a small phone.
-const sizeFor = (length: number) =>
-  length <= 7 ? 'display' : length <= 10 ? 'heading' : 'strong';
+/** The room for a value on a small phone, until it has been measured. */
+const LEAST_ROOM = 110;
 
 export const Tile = ({
   icon,
@@ -37,7 +37,12 @@ export const Tile = ({
   const {t} = useTranslation();
   const styles = useStyles();
   const {secondary} = usePalette();
-  const {rail} = useLayout();
+  const {width, onLayout} = useSize();
+  const fontSize = fittedSize(
+    value,
+    width || LEAST_ROOM,
+    typeScale.display.fontSize,
+  );
   const spoken = t('common.labelled', {
     label,
     value: detail ? `${value}, ${detail}` : value,
@@ -51,18 +56,27 @@ export const Tile = ({
         </Text>
       </Inline>
       <View>
-        <Text
-          variant={sizeFor(value.length - (rail ? 3 : 0))}
-          figures
-          style={styles.value}>
-          {value}
-        </Text>
-        <Inline gap={4}>
-          <Text variant="caption" tone="secondary" figures style={styles.words}>
-            {detail}
-          </Text>
+        <Inline gap={0}>
+          <View onLayout={onLayout} style={styles.fill}>
+            <Text
+              variant="display"
+              figures
+              maxFontSizeMultiplier={1.1}
+              style={{fontSize}}>
+              {value}
+            </Text>
+          </View>
           {onPress && <ChevronRight size={16} color={secondary} />}
         </Inline>
+        {detail ? (
+          <Text
+            variant="caption"
+            tone="secondary"
+            figures
+            style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {children}
     </>
@@ -90,6 +104,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: shadow.resting,
   },
-  words: {flex: 1, fontWeight: '500', lineHeight: 16},
-  value: {fontWeight: '700', lineHeight: 34},
+  words: {flex: 1, lineHeight: 16},
+  fill: {flex: 1},
+  detail: {fontWeight: '500'},
 }));

@@ -106,4 +106,4 @@ export const shadow = {
 
 export const GUTTER = 20;
 export const breakpoint = {split: 720, rail: 1000};
-export const contentWidth = {narrow: 640, wide: 1200, full: '100%'} as const;
+export const contentWidth = {narrow: 680, wide: 1200, full: '100%'} as const;

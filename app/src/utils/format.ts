@@ -11,7 +11,7 @@ const dayFormat = (pattern: string) =>
   memoize((day: string) => moment.utc(day).format(pattern));
 
 const night = dayFormat('ddd, MMM D');
-const date = dayFormat('MMM D, YYYY');
+export const formatDate = dayFormat('MMM D, YYYY');
 
 /** How a venue's values are written. Each is cheap enough for a list row. */
 export const formatsFor = ({
@@ -26,7 +26,7 @@ export const formatsFor = ({
   /** "Fri, Jan 15" */
   night,
   /** A night with its year: "Jan 15, 2027" */
-  date,
+  date: formatDate,
   /** "Sun" for 0 */
   weekday: (day: number) => moment.weekdaysShort(day),
   /** "23:05" on the venue's clock */

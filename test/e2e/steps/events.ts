@@ -20,7 +20,7 @@ export const createEvent = async (
   {name = 'Friday Live', price = '30', quantity = 100} = {},
 ) => {
   await page.goto('/app/events');
-  await button(page, 'New event').click();
+  await button(page, 'Create an event').click();
   await fillIn(page, {
     'Event name': name,
     Price: price,

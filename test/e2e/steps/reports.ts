@@ -33,7 +33,7 @@ export const pickRange = async (page, presetOrFrom, to?) => {
 
 export const openReports = async (page, presetOrFrom, to?) => {
   await openDashboard(page);
-  await button(page, 'Report for this night').click();
+  await button(page, 'Night’s report').click();
   await pickRange(page, presetOrFrom, to);
 };
 

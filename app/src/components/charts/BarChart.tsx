@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Line, Path} from 'react-native-svg';
 import {usePalette} from '../../constants/palette';
+import {useSize} from '../../utils/useSize';
 import {Inline} from '../Inline';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
@@ -11,7 +12,6 @@ import {axisTicks, shortNumber} from './axis';
 import {Dot} from './Dot';
 import {Readout} from './Readout';
 import {usePointer} from './usePointer';
-import {useSize} from './useSize';
 
 type Series = {name: string; values: number[]};
 

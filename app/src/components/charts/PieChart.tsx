@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {themedStyles, usePalette} from '../../constants/palette';
 import {radius} from '../../constants/theme';
+import {fittedSize} from '../../utils/fittedSize';
 import {Inline} from '../Inline';
 import {Text} from '../Text';
 import {Dot} from './Dot';
@@ -27,15 +28,6 @@ const TURN = 2 * Math.PI;
 
 const layOut = pie<number>().sortValues(null).padAngle(0.03);
 const wedge = arc().cornerRadius(4);
-
-const sizeFor = ({length}: string) =>
-  length <= 7
-    ? 'heading'
-    : length <= 9
-      ? 'strong'
-      : length <= 11
-        ? 'label'
-        : 'caption';
 
 /** A ring with its total inside. The legend is also its text alternative. */
 export const PieChart = ({label, slices, formatValue}: Props) => {
@@ -95,7 +87,13 @@ export const PieChart = ({label, slices, formatValue}: Props) => {
             />
           ))}
         </Svg>
-        <Text variant={sizeFor(value)} figures style={styles.total}>
+        <Text
+          variant="heading"
+          figures
+          style={[
+            styles.total,
+            {fontSize: fittedSize(value, 2 * INNER - 8, 20)},
+          ]}>
           {value}
         </Text>
         <Text variant="caption" tone="secondary" centred numberOfLines={2}>
@@ -142,7 +140,7 @@ const useStyles = themedStyles(palette => ({
     pointerEvents: 'box-only',
   },
   drawing: {position: 'absolute', top: 0, left: 0},
-  total: {fontWeight: '700', marginHorizontal: -20},
+  total: {marginHorizontal: -20},
   legend: {flexGrow: 1, flexShrink: 1, flexBasis: 270, maxWidth: 420},
   row: {minHeight: 34, paddingHorizontal: 4, borderRadius: radius.chip},
   touched: {backgroundColor: palette.tint},

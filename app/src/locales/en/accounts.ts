@@ -60,7 +60,7 @@ export const accounts = {
   venue: {
     name: 'Venue name',
     country: 'Country',
-    countryHint: 'Guests’ phone numbers are read as this country’s.',
+    countryHint: 'For phone numbers without a country code.',
     timezone: 'Time zone',
     currency: 'Currency',
     currencyHint: 'It can be changed until the first sale.',

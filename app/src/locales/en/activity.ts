@@ -1,6 +1,6 @@
 export const activity = {
   title: 'Activity log',
-  hint: 'Who changed money, prices or access',
+  hint: 'Who did what, and when',
   filter: 'Show',
   groups: {
     refunds: 'Refunds',

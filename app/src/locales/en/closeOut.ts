@@ -1,6 +1,6 @@
 export const closeOut = {
   title: 'Cash close-out',
-  hint: 'Floats, drops and each drawer’s count',
+  hint: 'Floats, drops and counts',
   drawer: 'Drawer',
   amount: 'Amount',
   summary: {
@@ -44,8 +44,8 @@ export const closeOut = {
     counted: 'Counted',
     difference: 'Difference',
   },
-  salesCount_one: '{{sales}} cash sale',
-  salesCount_other: '{{sales}} cash sales',
+  salesCount_one: '{{count, number}} cash sale',
+  salesCount_other: '{{count, number}} cash sales',
   float: {
     action: 'Set float',
     hint: 'The cash that the drawer starts the night with.',
@@ -86,7 +86,7 @@ export const closeOut = {
       withdrawal: 'Sale withdrawn',
     },
     total: 'Late total',
-    hindsight: 'Difference had all synced in time',
+    hindsight: 'Difference with these included',
     showAll: 'Show all {{count}}',
   },
   print: {

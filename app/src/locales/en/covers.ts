@@ -1,6 +1,6 @@
 export const covers = {
   title: 'Cover schedules',
-  hint: 'What the door charges, by night and hour',
+  hint: 'Prices by night and hour',
   add: 'Add a cover',
   edit: 'Edit cover',
   saved: 'Cover saved',

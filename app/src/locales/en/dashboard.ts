@@ -1,6 +1,6 @@
 export const dashboard = {
   title: 'Dashboard',
-  openReport: 'Report for this night',
+  openReport: 'Night’s report',
   hero: {
     live: 'Live',
     paused: 'Not updating',

@@ -1,6 +1,6 @@
 export const flags = {
   title: 'Flags',
-  hint: 'What the doors did that needs a look',
+  hint: 'Door conflicts to review',
   filter: 'Show',
   statuses: {open: 'Open', handled: 'Handled'},
   allNights: 'Show all nights',

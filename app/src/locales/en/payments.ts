@@ -1,6 +1,6 @@
 export const payments = {
   title: 'Payments',
-  hint: 'Cards at the door and tickets online',
+  hint: 'Cards at the door and online',
   on: 'On',
   off: 'Off',
   saved: 'Payment settings saved',

@@ -1,6 +1,6 @@
 export const printers = {
   title: 'Printers',
-  hint: 'Receipts and tickets from this device',
+  hint: 'For receipts and tickets',
   saved: 'On this device',
   savedDetail: 'Receipts and tickets go to the default printer.',
   default: 'Default',

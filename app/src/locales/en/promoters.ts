@@ -1,9 +1,9 @@
 export const promoters = {
   title: 'Promoters',
   one: 'Promoter',
-  hint: 'Allowances, ticket links and payouts',
+  hint: 'Lists, links and payouts',
   ownTitle: 'Earnings and links',
-  ownHint: 'Your payout, your terms and your ticket links',
+  ownHint: 'Payout, terms and ticket links',
   export: 'Export payouts as CSV',
   invite: 'Invite a promoter',
   former: 'No longer a promoter',

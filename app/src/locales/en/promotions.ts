@@ -1,6 +1,6 @@
 export const promotions = {
   title: 'Promotions',
-  hint: 'Discounts that the door can pick',
+  hint: 'Discounts at the door',
   add: 'Add a promotion',
   edit: 'Edit promotion',
   saved: 'Promotion saved',

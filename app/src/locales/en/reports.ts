@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reports',
-  hint: 'Revenue, attendance, events, guests and staff',
+  hint: 'Revenue, guests and staff',
   area: 'Report',
   revenue: 'Revenue',
   attendance: 'Attendance',
@@ -91,7 +91,7 @@ export const reports = {
     empty:
       'Guests show here once they come with a ticket, on the list or for a table.',
     loyalty: 'New and returning',
-    loyaltyNote: 'Named guests who came. New ones had never been before.',
+    loyaltyNote: 'Among the named guests who came',
     guests: 'Guests',
     visits: 'Visits',
     spend: 'Spend',

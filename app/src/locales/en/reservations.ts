@@ -24,10 +24,12 @@ export const reservations = {
   },
   snapshot: {
     count: 'Reservations',
+    booked: 'Booked',
     withoutTable: '{{count}} without a table',
     covers: 'Covers',
     arrived: '{{count}} arrived',
     minSpend: 'Minimum spend',
+    minSpendShort: 'Min. spend',
     deposits: '{{amount}} in deposits',
     seated: 'Seated',
     toCome: '{{count}} not yet seated',
@@ -130,7 +132,7 @@ export const reservations = {
     seated: 'Back to seated',
     completed: 'Complete',
     no_show: 'No-show',
-    cancelled: 'Cancel booking',
+    cancelled: 'Cancel reservation',
   },
   release: {
     cancelled: 'Cancel this reservation?',

@@ -1,6 +1,6 @@
 export const sales = {
   title: 'Sales',
-  hint: 'Find a sale, reprint or refund it',
+  hint: 'Each night’s receipts',
   detailTitle: 'Sale',
   search: 'Receipt number',
   ownOnly: 'You are offline, so these are only your own sales.',

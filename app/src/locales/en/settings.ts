@@ -2,10 +2,11 @@ import {MIN_PASSWORD_LENGTH} from '@ropeline/core/contract/accounts';
 
 export const settings = {
   title: 'Settings',
+  hint: 'Your account and set-up',
   switchVenue: 'Switch venue',
   venue: {
     title: 'Venue details',
-    hint: 'Name, time zone, cut-off and capacity',
+    hint: 'Name, time zone, capacity',
     capacity: 'Capacity',
     capacityHint: 'With a capacity, the door also counts who is inside.',
     people: 'people',

@@ -1,7 +1,7 @@
 export const tables = {
   title: 'Tables',
   menu: 'Tables and sections',
-  hint: 'What hosts can book, and how many each seats',
+  hint: 'What hosts can book',
   add: 'Add tables',
   noSection: 'Floor',
   count_one: '{{count}} table',

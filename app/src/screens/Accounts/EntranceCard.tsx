@@ -7,6 +7,7 @@ import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {themedStyles} from '../../constants/palette';
 import {GUTTER, radius, shadow} from '../../constants/theme';
+import {Searchlights} from './Searchlights';
 
 type Props = {title: string; message: string; children: ReactNode};
 
@@ -16,7 +17,8 @@ export const EntranceCard = ({title, message, children}: Props) => {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.page}>
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <Searchlights />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
@@ -48,6 +50,7 @@ export const EntranceCard = ({title, message, children}: Props) => {
 
 const useStyles = themedStyles(palette => ({
   page: {flex: 1, backgroundColor: palette.accent},
+  fill: {flex: 1},
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -55,7 +58,7 @@ const useStyles = themedStyles(palette => ({
     gap: 24,
     padding: GUTTER,
   },
-  brand: {alignItems: 'center'},
+  brand: {alignItems: 'center', gap: 4},
   card: {
     width: '100%',
     maxWidth: 420,

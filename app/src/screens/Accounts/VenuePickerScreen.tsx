@@ -34,7 +34,7 @@ export const VenuePickerScreen = () => {
   return (
     <Screen
       band={!venueId}
-      width="narrow"
+
       title={t('accounts.venues.title')}
       subtitle={email}
       footer={!venueId && <SignOutButton />}>

@@ -1,6 +1,5 @@
 import {CURRENCIES} from '@ropeline/core/money';
 import {sortBy, union} from 'es-toolkit';
-import moment from 'moment-timezone';
 import atlas from 'moment-timezone/data/meta/latest.json';
 import {isSupportedCountry} from 'libphonenumber-js';
 import {i18n} from '../../locales/i18n';
@@ -42,9 +41,12 @@ export const zoneOptions = () =>
 export const currencyOptions = () =>
   CURRENCIES.map(({code, name}) => ({value: code, label: `${name} (${code})`}));
 
+// Not moment's guess, which takes a device on UTC for one in Abidjan.
+const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The likeliest zone and currency for a venue in a country. */
 export const usualFor = (country: string) => {
-  const candidates = [moment.tz.guess(), ...(countries[country]?.zones ?? [])];
+  const candidates = [deviceZone(), ...(countries[country]?.zones ?? [])];
   const timezone =
     candidates.find(zone => zones[zone]?.countries[0] === country) ?? '';
   // A national currency's code starts with its country's.
@@ -60,7 +62,7 @@ export const usualFor = (country: string) => {
 
 /** From this device's own zone. */
 export const guessPlace = () => {
-  const country = zones[moment.tz.guess()]?.countries[0];
+  const country = zones[deviceZone()]?.countries[0];
   return country
     ? usualFor(country)
     : {country: '', timezone: '', currency: ''};

@@ -4,13 +4,10 @@ import {MINUTE_MS} from '@ropeline/core/nights';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Signature from 'lucide-react-native/icons/signature';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
 import {DetailRow} from '../../components/DetailRow';
-import {Inline} from '../../components/Inline';
 import {Notice} from '../../components/Notice';
+import {PersonHeader} from '../../components/PersonHeader';
 import {RowGroup} from '../../components/RowGroup';
-import {Text} from '../../components/Text';
 import {useNow} from '../../store/clock';
 import {useVenue} from '../../store/hooks';
 import {useFormat} from '../../store/useFormat';
@@ -31,23 +28,13 @@ export const DrawerDetail = ({drawer}: Props) => {
 
   return (
     <>
-      <Inline gap={16}>
-        <Avatar name={name} size={56} />
-        <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {name}
-          </Text>
-          <Text variant="small" tone="secondary">
-            {t('closeOut.salesCount', {
-              count: salesCount,
-              sales: format.count(salesCount),
-            })}
-          </Text>
-          <Text variant="small" tone="secondary">
-            {lastSyncWords(drawer, format)}
-          </Text>
-        </View>
-      </Inline>
+      <PersonHeader
+        name={name}
+        details={[
+          t('closeOut.salesCount', {count: salesCount}),
+          lastSyncWords(drawer, format),
+        ]}
+      />
       {isQuiet && !signOff && (
         <Notice
           tone="amber"
@@ -94,5 +81,3 @@ export const DrawerDetail = ({drawer}: Props) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({words: {flex: 1}});

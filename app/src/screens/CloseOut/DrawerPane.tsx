@@ -1,6 +1,6 @@
 import type {Drawer} from '@ropeline/core/contract/closeOuts';
-import {ScrollView, View} from 'react-native';
-import {themedStyles} from '../../constants/palette';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Footer} from '../../components/Footer';
 import {contentWidth, GUTTER} from '../../constants/theme';
 import {DrawerActions} from './DrawerActions';
 import {DrawerDetail} from './DrawerDetail';
@@ -8,37 +8,26 @@ import {DrawerDetail} from './DrawerDetail';
 type Props = {drawer: Drawer};
 
 /** A drawer beside the list, on a wide screen. */
-export const DrawerPane = ({drawer}: Props) => {
-  const styles = useStyles();
-  return (
-    <>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content]}>
-        <DrawerDetail drawer={drawer} />
-      </ScrollView>
-      <View style={styles.footer}>
-        <View style={styles.column}>
-          <DrawerActions drawer={drawer} />
-        </View>
-      </View>
-    </>
-  );
-};
+export const DrawerPane = ({drawer}: Props) => (
+  <>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      <DrawerDetail drawer={drawer} />
+    </ScrollView>
+    <Footer>
+      <DrawerActions drawer={drawer} />
+    </Footer>
+  </>
+);
 
-const useStyles = themedStyles(palette => ({
-  column: {
+const styles = StyleSheet.create({
+  content: {
     width: '100%',
     maxWidth: contentWidth.narrow,
     alignSelf: 'center',
-    paddingHorizontal: GUTTER,
+    gap: 20,
+    padding: GUTTER,
   },
-  content: {gap: 20, paddingVertical: GUTTER},
-  footer: {
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderTopColor: palette.line,
-    backgroundColor: palette.page,
-  },
-}));
+});

@@ -1,5 +1,5 @@
 import type {MarkKind} from '@ropeline/core/contract/customers';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCustomersInfiniteQuery} from '../../api/customers';
 import {EmptyState} from '../../components/EmptyState';
@@ -9,25 +9,18 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {Segments} from '../../components/Segments';
-import {useGo} from '../../navigation/useGo';
+import {usePickedRow} from '../../navigation/usePickedRow';
 import {useDebounced} from '../../utils/useDebounced';
-import {useLayout} from '../../utils/useLayout';
 import {CustomerDetail} from './CustomerDetail';
 import {CustomerRow} from './CustomerRow';
 
 export const CustomersScreen = () => {
   const {t} = useTranslation();
-  const go = useGo();
-  const {split} = useLayout();
   const [typed, setTyped] = useState('');
   const [mark, setMark] = useState<MarkKind>();
-  const [selectedId, setSelectedId] = useState<string>();
+  const {pickedId, open} = usePickedRow('Customer');
   const search = useDebounced(typed.trim());
   const query = useCustomersInfiniteQuery({query: {search, mark}});
-  const open = useCallback(
-    (id: string) => (split ? setSelectedId(id) : go.to('Customer', {id})),
-    [go, split],
-  );
 
   const list = (
     <PagedList
@@ -54,7 +47,7 @@ export const CustomersScreen = () => {
       renderItem={customer => (
         <CustomerRow
           customer={customer}
-          selected={split && customer.id === selectedId}
+          selected={customer.id === pickedId}
           onOpen={open}
         />
       )}
@@ -71,8 +64,8 @@ export const CustomersScreen = () => {
       }
     />
   );
-  const detail = selectedId ? (
-    <CustomerDetail key={selectedId} id={selectedId} />
+  const detail = pickedId ? (
+    <CustomerDetail key={pickedId} id={pickedId} />
   ) : (
     <EmptyState
       picture="list"
@@ -83,7 +76,7 @@ export const CustomersScreen = () => {
 
   return (
     <Screen title={t('customers.title')} width="full" scroll={false}>
-      <ListDetail list={list} detail={detail} scroll={!selectedId} />
+      <ListDetail list={list} detail={detail} scroll={!pickedId} />
     </Screen>
   );
 };

@@ -1,6 +1,5 @@
 import {entryStatusOf} from '@ropeline/core/arrivals';
 import type {HistoryItem} from '@ropeline/core/contract/customers';
-import type {EntryStatus, TicketStatus} from '@ropeline/core/contract/enums';
 import Armchair from 'lucide-react-native/icons/armchair';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -10,11 +9,12 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {IconBadge} from '../../components/IconBadge';
 import {PersonRow} from '../../components/PersonRow';
-import type {Tone} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
 import {useTonight} from '../../store/clock';
 import {useFormat} from '../../store/useFormat';
 import {joinDetails} from '../../utils/format';
+import {TicketStatusChip} from '../Events/tickets/TicketStatusChip';
+import {entryTones} from '../Guests/entryTones';
 import {ReservationStatusChip} from '../Reservations/ReservationStatusChip';
 
 type Props = {item: HistoryItem};
@@ -23,17 +23,6 @@ const icons = {
   ticket: Ticket,
   guest_list: ClipboardList,
   reservation: Armchair,
-};
-
-const tones: Record<TicketStatus | EntryStatus, Tone> = {
-  valid: 'blue',
-  checked_in: 'green',
-  refunded: 'red',
-  void: 'neutral',
-  expected: 'blue',
-  partial: 'amber',
-  arrived: 'green',
-  no_show: 'red',
 };
 
 const Row = ({item}: Props) => {
@@ -58,15 +47,11 @@ const Row = ({item}: Props) => {
   const chip = () => {
     if (item.source === 'reservation')
       return <ReservationStatusChip status={item.status} />;
-    const status =
-      item.source === 'ticket'
-        ? item.status
-        : entryStatusOf(item, arrived, tonight);
+    if (item.source === 'ticket')
+      return <TicketStatusChip status={item.status} />;
+    const status = entryStatusOf(item, arrived, tonight);
     return (
-      <Chip
-        tone={tones[status]}
-        label={t(`customers.history.statuses.${status}`)}
-      />
+      <Chip tone={entryTones[status]} label={t(`guests.status.${status}`)} />
     );
   };
   const open = {
@@ -77,8 +62,11 @@ const Row = ({item}: Props) => {
 
   return (
     <PersonRow
-      name={joinDetails(kind, place)}
-      detail={joinDetails(format.date(night), source !== 'ticket' && party)}
+      name={source === 'ticket' ? (place ?? kind) : joinDetails(kind, place)}
+      detail={joinDetails(
+        format.date(night),
+        source === 'ticket' ? kind : party,
+      )}
       leading={
         <View style={styles.badge}>
           <IconBadge icon={icons[source]} />

@@ -1,16 +1,12 @@
 import type {CustomerProfile} from '@ropeline/core/contract/customers';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import Star from 'lucide-react-native/icons/star';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
-import {Inline} from '../../components/Inline';
 import {Notice} from '../../components/Notice';
-import {Stack} from '../../components/Stack';
-import {Text} from '../../components/Text';
+import {PersonHeader} from '../../components/PersonHeader';
 import {Tile} from '../../components/Tile';
 import {Tiles} from '../../components/Tiles';
 import {useFormat} from '../../store/useFormat';
@@ -26,31 +22,19 @@ export const Profile = ({customer}: Props) => {
   return (
     <>
       <Card>
-        <Inline>
-          <Avatar name={name} size={56} />
-          <Stack gap={2} style={styles.words}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {name}
-            </Text>
-            <Text variant="small" tone="secondary" selectable>
-              {phone ? format.phone(phone) : t('customers.profile.noPhone')}
-            </Text>
-            {firstVisit && (
-              <Text variant="small" tone="secondary">
-                {t('customers.profile.since', {night: format.date(firstVisit)})}
-              </Text>
-            )}
-            {customer.allTime && (
-              <Inline>
-                <Chip
-                  tone="blue"
-                  icon={Star}
-                  label={t('customers.profile.allTime')}
-                />
-              </Inline>
-            )}
-          </Stack>
-        </Inline>
+        <PersonHeader
+          name={name}
+          details={[
+            phone ? format.phone(phone) : t('customers.profile.noPhone'),
+            firstVisit &&
+              t('customers.profile.since', {night: format.date(firstVisit)}),
+          ]}
+          badge={
+            customer.allTime && (
+              <Chip tone="blue" icon={Repeat} label={t('guests.allTime')} />
+            )
+          }
+        />
         {erasedAt ? (
           <Notice
             tone="neutral"
@@ -85,5 +69,3 @@ export const Profile = ({customer}: Props) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({words: {flex: 1}});

@@ -11,10 +11,13 @@ import {usePalette} from '../../constants/palette';
 import {useTonight} from '../../store/clock';
 import {useVenue} from '../../store/hooks';
 import {useFormat} from '../../store/useFormat';
+import {fittedSize} from '../../utils/fittedSize';
 import {joinDetails} from '../../utils/format';
 import {useLayout} from '../../utils/useLayout';
 
 const WARNING_TONES = {nearly_full: 'amber', full: 'red'} as const;
+/** The room for a figure on a small phone. */
+const BESIDE_GAUGE = 120;
 
 /** Who is inside against the capacity. A night that is over shows its peak. */
 export const Crowd = ({figures}: {figures: Dashboard}) => {
@@ -80,19 +83,13 @@ export const Crowd = ({figures}: {figures: Dashboard}) => {
 
 const Fact = ({label, value}: {label: string; value: string}) => {
   const {split} = useLayout();
-  // A seven-figure amount has to fit beside the gauge on a small phone.
-  const size =
-    split || value.length <= 9
-      ? 'title'
-      : value.length <= 10
-        ? 'heading'
-        : 'strong';
+  const fontSize = fittedSize(value, split ? Infinity : BESIDE_GAUGE, 24);
   return (
     <View role="group" aria-label={label}>
       <Text variant="caption" tone="neutral">
         {label}
       </Text>
-      <Text variant={size} figures>
+      <Text variant="title" figures style={{fontSize}}>
         {value}
       </Text>
     </View>

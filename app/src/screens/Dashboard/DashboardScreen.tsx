@@ -1,10 +1,9 @@
 import {oneNight} from '@ropeline/core/ranges';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useDashboardQuery} from '../../api/reports';
 import {Columns} from '../../components/Columns';
-import {IconButton} from '../../components/IconButton';
+import {HeaderButton} from '../../components/HeaderButton';
 import {NightPicker} from '../../components/NightPicker';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -30,14 +29,14 @@ export const DashboardScreen = () => {
 
   return (
     <Screen
-      band
+      width="wide"
       title={t('dashboard.title')}
-      subtitle={venue.name}
+
       toolbar={!split && picker}
       actions={
         <>
-          {split && <View style={styles.picker}>{picker}</View>}
-          <IconButton
+          {split && picker}
+          <HeaderButton
             icon={ChartPie}
             label={t('dashboard.openReport')}
             onPress={() => go.to('Reports', oneNight(night))}
@@ -60,5 +59,3 @@ export const DashboardScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({picker: {width: 340}});

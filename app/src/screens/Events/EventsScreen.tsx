@@ -1,11 +1,10 @@
 import {eventGroup, type EventGroup} from '@ropeline/core/contract/events';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useEventsInfiniteQuery} from '../../api/events';
 import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
 import {ListDetail} from '../../components/ListDetail';
 import {NoMatches} from '../../components/NoMatches';
 import {PagedList} from '../../components/PagedList';
@@ -15,7 +14,7 @@ import {Segments} from '../../components/Segments';
 import {Stack} from '../../components/Stack';
 import {GUTTER} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
-import {useVenue} from '../../store/hooks';
+import {usePickedRow} from '../../navigation/usePickedRow';
 import {useDebounced} from '../../utils/useDebounced';
 import {useLayout} from '../../utils/useLayout';
 import {PosterButton} from './PosterButton';
@@ -24,20 +23,16 @@ import {TicketSales} from './sales/TicketSales';
 export const EventsScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
-  const venue = useVenue();
   const {split} = useLayout();
   const [group, setGroup] = useState<EventGroup>('upcoming');
   const [typed, setTyped] = useState('');
-  const [pickedId, setPickedId] = useState<string>();
+  const {pickedId, open} = usePickedRow('TicketSales');
   const search = useDebounced(typed).trim();
   const query = useEventsInfiniteQuery({query: search ? {search} : {group}});
 
   const events = query.data?.pages.flatMap(page => page.items) ?? [];
   const shown = events.find(event => event.id === pickedId) ?? events[0];
-  const open = useCallback(
-    (id: string) => (split ? setPickedId(id) : go.to('TicketSales', {id})),
-    [split, go],
-  );
+
   const create = {
     icon: Plus,
     label: t('events.create'),
@@ -91,12 +86,10 @@ export const EventsScreen = () => {
 
   return (
     <Screen
-      band
       width="full"
       scroll={false}
       title={t('events.title')}
-      subtitle={venue.name}
-      actions={<IconButton {...create} label={t('events.editor.newTitle')} />}>
+      mainAction={(events.length > 0 || search !== '') && create}>
       <ListDetail
         scroll={false}
         list={list}

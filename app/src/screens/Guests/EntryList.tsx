@@ -92,7 +92,6 @@ export const EntryList = ({
           )}
           {!isBlank && (
             <>
-              {' '}
               <SearchField
                 label={t('guests.search')}
                 value={search}

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import {useImperativeHandle, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {Footer} from '../../components/Footer';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {useCloseGuard} from '../../components/form/useLeaveGuard';
 import type {Submission} from '../../components/form/useSchemaForm';
 import {IconButton} from '../../components/IconButton';
-import {themedStyles} from '../../constants/palette';
 import {GUTTER} from '../../constants/theme';
 import {EntryFields} from './EntryFields';
 import {useEntryForm, type EntryFormProps} from './useEntryForm';
@@ -21,7 +21,6 @@ type Props = EntryFormProps & {
 /** The editor beside the list on a wide screen. Its button stays in view. */
 export const EntryPane = ({ref, header, onClose, ...props}: Props) => {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {form, title, submitLabel} = useEntryForm(props);
   useImperativeHandle(ref, () => form);
   useCloseGuard(form.unsaved);
@@ -45,20 +44,11 @@ export const EntryPane = ({ref, header, onClose, ...props}: Props) => {
           <EntryFields {...props} form={form} />
         </Card>
       </ScrollView>
-      <View style={styles.footer}>
+      <Footer>
         <SubmitButton form={form} label={submitLabel} />
-      </View>
+      </Footer>
     </>
   );
 };
 
-const useStyles = themedStyles(palette => ({
-  content: {gap: 20, padding: GUTTER},
-  footer: {
-    paddingHorizontal: GUTTER,
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderTopColor: palette.line,
-    backgroundColor: palette.page,
-  },
-}));
+const styles = StyleSheet.create({content: {gap: 20, padding: GUTTER}});

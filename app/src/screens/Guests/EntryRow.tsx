@@ -9,19 +9,13 @@ import {Text} from '../../components/Text';
 import {useMember} from '../../store/hooks';
 import {useFormat} from '../../store/useFormat';
 import {joinDetails} from '../../utils/format';
+import {entryTones} from './entryTones';
 
 type Props = {
   entry: GuestEntry;
   selected: boolean;
   onOpen?: (entry: GuestEntry) => void;
 };
-
-const TONES = {
-  expected: 'neutral',
-  partial: 'amber',
-  arrived: 'green',
-  no_show: 'red',
-} as const;
 
 export const EntryRow = memo(({entry, selected, onOpen}: Props) => {
   const {t} = useTranslation();
@@ -59,7 +53,7 @@ export const EntryRow = memo(({entry, selected, onOpen}: Props) => {
       trailing={
         <>
           <Chip
-            tone={TONES[status]}
+            tone={entryTones[status]}
             label={t('guests.arrivals', {
               arrived: entry.arrivedCount,
               size: entry.partySize,

@@ -8,8 +8,6 @@ import {useTonight} from '../../store/clock';
 import {useFormat} from '../../store/useFormat';
 import {joinDetails} from '../../utils/format';
 
-const NOT_LOADED = '–';
-
 export const ListSnapshot = ({night}: {night: string}) => {
   const {t} = useTranslation();
   const format = useFormat();
@@ -20,7 +18,7 @@ export const ListSnapshot = ({night}: {night: string}) => {
       <Tile
         icon={ClipboardList}
         label={t('guests.snapshot.listed')}
-        value={totals ? format.count(totals.people) : NOT_LOADED}
+        value={totals ? format.count(totals.people) : t('common.noFigure')}
         detail={
           totals &&
           joinDetails(
@@ -33,7 +31,7 @@ export const ListSnapshot = ({night}: {night: string}) => {
       <Tile
         icon={UserCheck}
         label={t('guests.snapshot.arrived')}
-        value={totals ? format.count(totals.arrived) : NOT_LOADED}
+        value={totals ? format.count(totals.arrived) : t('common.noFigure')}
         detail={
           totals &&
           t(isOver ? 'guests.snapshot.stayedAway' : 'guests.snapshot.toCome', {

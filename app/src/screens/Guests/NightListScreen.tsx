@@ -5,16 +5,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
 import {useConfirmDiscard} from '../../components/form/useLeaveGuard';
 import type {Submission} from '../../components/form/useSchemaForm';
-import {IconButton} from '../../components/IconButton';
+import {HeaderButton} from '../../components/HeaderButton';
 import {ListDetail} from '../../components/ListDetail';
 import {Screen} from '../../components/Screen';
 import {useGo} from '../../navigation/useGo';
 import {useNightParam} from '../../navigation/useNightParam';
 import {useTonight} from '../../store/clock';
-import {useCan, useVenue} from '../../store/hooks';
+import {useCan} from '../../store/hooks';
 import {useLayout} from '../../utils/useLayout';
 import {AllowanceCard} from '../Promoters/AllowanceCard';
 import {useAllowance} from '../Promoters/useAllowance';
@@ -25,7 +24,6 @@ import {ListSnapshot} from './ListSnapshot';
 export const NightListScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
-  const venue = useVenue();
   const {split} = useLayout();
   const [night, setNight] = useNightParam();
   const isTonight = night === useTonight();
@@ -65,29 +63,28 @@ export const NightListScreen = () => {
 
   return (
     <Screen
-      band
       scroll={false}
       width="full"
       title={t('guests.title')}
-      subtitle={venue.name}
+
       actions={
         <>
           {mayEdit && (
-            <IconButton
+            <HeaderButton
               icon={FileUp}
               label={t('guests.import')}
               onPress={openImport}
             />
           )}
           {isPromoter && (
-            <IconButton
+            <HeaderButton
               icon={Wallet}
               label={t('promoters.ownTitle')}
               onPress={() => go.to('OwnEarnings')}
             />
           )}
           {mayOpenDoor && isTonight && (
-            <IconButton
+            <HeaderButton
               icon={DoorOpen}
               label={t('guests.openDoor')}
               onPress={() => go.to('Door', {tab: 'guests'})}
@@ -95,9 +92,8 @@ export const NightListScreen = () => {
           )}
         </>
       }
-      footer={
-        mayEdit &&
-        !split && <Button icon={Plus} label={t('guests.add')} onPress={open} />
+      mainAction={
+        mayEdit && !split && {icon: Plus, label: t('guests.add'), onPress: open}
       }>
       <ListDetail
         list={

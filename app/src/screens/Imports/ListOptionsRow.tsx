@@ -8,7 +8,7 @@ import {Sheet} from '../../components/Sheet';
 import {SwitchRow} from '../../components/SwitchRow';
 import {joinDetails} from '../../utils/format';
 import {PromoterBox} from '../Promoters/PromoterBox';
-import {usePromoterOptions} from '../Promoters/usePromoterOptions';
+import {useStaffOptions} from '../Staff/useStaffOptions';
 
 export type ListOptions = {
   promoterMemberId: string | null;
@@ -28,7 +28,7 @@ export const ListOptionsRow = ({options, hasBanned, onChange}: Props) => {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const {promoterMemberId, comp, compUntil, skipBanned} = options;
-  const promoters = usePromoterOptions(promoterMemberId);
+  const promoters = useStaffOptions('promoter', promoterMemberId) ?? [];
   const promoter = promoters.find(({value}) => value === promoterMemberId);
   const change = (changes: Partial<ListOptions>) =>
     onChange({...options, ...changes});

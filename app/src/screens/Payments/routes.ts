@@ -11,7 +11,7 @@ export const paymentsScreens: AreaScreens<PaymentsParams> = {
     title: 'payments.title',
     permission: 'setup.manage',
     listed: {
-      in: 'venueSettings',
+      in: 'doorSettings',
       icon: CreditCard,
       order: 60,
       hint: 'payments.hint',

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCoversQuery} from '../../api/pricing';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -23,7 +22,7 @@ export const CoversScreen = () => {
   return (
     <Screen
       title={t('covers.title')}
-      footer={query.data?.length ? <Button {...add} /> : null}>
+      mainAction={Boolean(query.data?.length) && add}>
       <QueryView query={query}>
         {covers =>
           covers.length > 0 ? (

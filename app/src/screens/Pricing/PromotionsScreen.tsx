@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePromotionsQuery} from '../../api/pricing';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -40,7 +39,7 @@ export const PromotionsScreen = () => {
   return (
     <Screen
       title={t('promotions.title')}
-      footer={query.data?.length ? <Button {...add} /> : null}>
+      mainAction={Boolean(query.data?.length) && add}>
       <QueryView query={query}>
         {promotions =>
           promotions.length > 0 ? (

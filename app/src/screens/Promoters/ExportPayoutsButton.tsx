@@ -3,7 +3,7 @@ import type {NightRange} from '@ropeline/core/contract/reports';
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import {useDownload} from '../../api/useDownload';
-import {IconButton} from '../../components/IconButton';
+import {HeaderButton} from '../../components/HeaderButton';
 import {useAction} from '../../components/useAction';
 
 export const ExportPayoutsButton = ({range}: {range: NightRange}) => {
@@ -17,7 +17,7 @@ export const ExportPayoutsButton = ({range}: {range: NightRange}) => {
     ),
   );
   return (
-    <IconButton
+    <HeaderButton
       icon={Download}
       label={t('promoters.export')}
       disabled={busy}

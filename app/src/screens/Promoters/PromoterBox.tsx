@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {SelectBox} from '../../components/form/SelectBox';
-import {usePromoterOptions} from './usePromoterOptions';
+import {useStaffOptions} from '../Staff/useStaffOptions';
 
 type Props = {value: string | null; onChange: (id: string | null) => void};
 
 /** Picks whose list a party is on. Absent when there is nobody to pick. */
 export const PromoterBox = ({value, onChange}: Props) => {
   const {t} = useTranslation();
-  const promoters = usePromoterOptions(value);
+  const promoters = useStaffOptions('promoter', value) ?? [];
   if (promoters.length === 0) return null;
 
   return (

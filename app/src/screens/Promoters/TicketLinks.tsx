@@ -8,9 +8,7 @@ import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {toast} from '../../components/toast';
-import {useAction} from '../../components/useAction';
-import {useDevice} from '../../device/useDevice';
+import {useLinkActions} from '../../components/useLinkActions';
 import {useFormat} from '../../store/useFormat';
 import {joinDetails} from '../../utils/format';
 
@@ -39,12 +37,7 @@ export const TicketLinks = ({links}: {links: TicketLink[]}) => {
 const LinkRow = ({eventName: name, night, url, sold}: TicketLink) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {sharing} = useDevice();
-  const copy = useAction(async () => {
-    await sharing.copy(url);
-    toast.success(t('common.copied'));
-  });
-  const share = useAction(async () => sharing.shareLink?.({title: name, url}));
+  const {share, copy} = useLinkActions({title: name, url});
   return (
     <MenuRow
       label={name}
@@ -57,14 +50,14 @@ const LinkRow = ({eventName: name, night, url, sold}: TicketLink) => {
           <IconButton
             icon={Copy}
             label={t('promoters.links.copy', {name})}
-            onPress={copy.run}
+            onPress={copy}
           />
-          {sharing.shareLink && (
+          {share && (
             <IconButton
               icon={Share2}
               variant="main"
               label={t('promoters.links.share', {name})}
-              onPress={share.run}
+              onPress={share}
             />
           )}
         </>

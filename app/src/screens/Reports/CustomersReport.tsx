@@ -4,7 +4,6 @@ import {FiguresCard} from '../../components/charts/FiguresCard';
 import {SharePie} from '../../components/charts/SharePie';
 import {Columns} from '../../components/Columns';
 import {EmptyState} from '../../components/EmptyState';
-import {Stack} from '../../components/Stack';
 import {useGo} from '../../navigation/useGo';
 import {useFormat} from '../../store/useFormat';
 import {FigureTable} from './FigureTable';
@@ -26,7 +25,7 @@ export const CustomersReport = ({report: {customers}}: {report: Report}) => {
     );
   }
   return (
-    <Stack>
+    <Columns minWidth={300}>
       <FiguresCard
         title={t('reports.customers.loyalty')}
         detail={t('reports.customers.loyaltyNote')}>
@@ -37,33 +36,30 @@ export const CustomersReport = ({report: {customers}}: {report: Report}) => {
           formatValue={format.count}
         />
       </FiguresCard>
-      <Columns max={2}>
-        {RANKINGS.map(ranking => (
-          <FiguresCard
-            key={ranking}
-            title={t(`reports.customers.${ranking}.title`)}
-            empty={
-              customers[ranking].length === 0 &&
-              t(`reports.customers.${ranking}.empty`)
-            }>
-            <FigureTable
-              ranked
-              headings={[
-                t('reports.customers.visits'),
-                t('reports.customers.spend'),
-              ]}
-              rows={customers[ranking].map(
-                ({id, name, visits, spendCents}) => ({
-                  key: id,
-                  name,
-                  figures: [format.count(visits), format.money(spendCents)],
-                  onPress: () => go.to('Customer', {id}),
-                }),
-              )}
-            />
-          </FiguresCard>
-        ))}
-      </Columns>
-    </Stack>
+
+      {RANKINGS.map(ranking => (
+        <FiguresCard
+          key={ranking}
+          title={t(`reports.customers.${ranking}.title`)}
+          empty={
+            customers[ranking].length === 0 &&
+            t(`reports.customers.${ranking}.empty`)
+          }>
+          <FigureTable
+            ranked
+            headings={[
+              t('reports.customers.visits'),
+              t('reports.customers.spend'),
+            ]}
+            rows={customers[ranking].map(({id, name, visits, spendCents}) => ({
+              key: id,
+              name,
+              figures: [format.count(visits), format.money(spendCents)],
+              onPress: () => go.to('Customer', {id}),
+            }))}
+          />
+        </FiguresCard>
+      ))}
+    </Columns>
   );
 };

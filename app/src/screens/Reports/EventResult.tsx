@@ -48,7 +48,7 @@ export const EventResult = ({event}: {event: Report['events'][number]}) => {
             format.count(row.sold),
             format.count(row.scanned),
             row.noShows === null
-              ? t('reports.noFigure')
+              ? t('common.noFigure')
               : format.count(row.noShows),
             format.money(row.revenueCents),
           ],

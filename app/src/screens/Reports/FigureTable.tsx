@@ -4,11 +4,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {useSize} from '../../components/charts/useSize';
 import {Inline} from '../../components/Inline';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {themedStyles, usePalette} from '../../constants/palette';
+import {useSize} from '../../utils/useSize';
 
 type Row = {
   key: string;

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useReportQuery} from '../../api/reports';
 import {Columns} from '../../components/Columns';
-import {IconButton} from '../../components/IconButton';
+import {HeaderButton} from '../../components/HeaderButton';
 import {QueryView} from '../../components/QueryView';
 import {RangePicker} from '../../components/RangePicker';
 import {Screen} from '../../components/Screen';
@@ -50,7 +50,7 @@ export const ReportsScreen = () => {
       width="wide"
       scroll={false}
       actions={
-        <IconButton
+        <HeaderButton
           icon={Download}
           label={t('reports.export.title')}
           onPress={() => setExporting(true)}

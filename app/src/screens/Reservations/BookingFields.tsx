@@ -10,8 +10,8 @@ import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import type {SchemaForm} from '../../components/form/useSchemaForm';
 import {KnownCustomer} from '../Customers/KnownCustomer';
+import {useStaffOptions} from '../Staff/useStaffOptions';
 import {SeatingFields} from './SeatingFields';
-import {useServerChoices} from './useServerChoices';
 
 type Props = {
   form: SchemaForm<typeof reservationFields>;
@@ -24,24 +24,26 @@ export const BookingFields = ({form, reservation}: Props) => {
     control: form.control,
     name: ['name', 'phone', 'night'],
   });
-  const servers = useServerChoices(reservation?.serverMemberId);
+  const servers = useStaffOptions('server', reservation?.serverMemberId);
 
   return (
     <>
-      <TextField
-        form={form}
-        name="name"
-        kind="name"
-        autoFocus={!reservation}
-        label={t('reservations.fields.name')}
-      />
-      <TextField
-        form={form}
-        name="phone"
-        kind="phone"
-        optional
-        label={t('reservations.fields.phone')}
-      />
+      <Columns minWidth={220} max={2}>
+        <TextField
+          form={form}
+          name="name"
+          kind="name"
+          autoFocus={!reservation}
+          label={t('reservations.fields.name')}
+        />
+        <TextField
+          form={form}
+          name="phone"
+          kind="phone"
+          optional
+          label={t('reservations.fields.phone')}
+        />
+      </Columns>
       <KnownCustomer
         phone={phone}
         name={name}
@@ -64,7 +66,7 @@ export const BookingFields = ({form, reservation}: Props) => {
         }
         options={servers ?? []}
       />
-      <Columns minWidth={140} gap={12}>
+      <Columns minWidth={140}>
         <MoneyField
           form={form}
           name="minSpendCents"

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {SelectBox} from '../../components/form/SelectBox';
 import {Sheet} from '../../components/Sheet';
-import {useServerChoices} from './useServerChoices';
+import {useStaffOptions} from '../Staff/useStaffOptions';
 
 export type Filters = Pick<ReservationSearch, 'filter' | 'serverMemberId'>;
 
@@ -18,10 +18,10 @@ type Props = {
 
 export const FilterSheet = ({filters, onChange, onClose}: Props) => {
   const {t} = useTranslation();
-  const servers = useServerChoices(filters.serverMemberId) ?? [];
+  const servers = useStaffOptions('server', filters.serverMemberId) ?? [];
   return (
     <Sheet
-      title={t('reservations.filters.title')}
+      title={t('common.filters')}
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}>
       <SelectBox

@@ -3,14 +3,12 @@ import Contact from 'lucide-react-native/icons/contact';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
-import {Inline} from '../../components/Inline';
 import {MarkNotice} from '../../components/MarkNotice';
 import {MenuRow} from '../../components/MenuRow';
+import {PersonHeader} from '../../components/PersonHeader';
 import {RowGroup} from '../../components/RowGroup';
-import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useGo} from '../../navigation/useGo';
 import {useCan} from '../../store/hooks';
@@ -43,23 +41,12 @@ export const ReservationDetail = ({reservation, actions}: Props) => {
   return (
     <>
       <Card>
-        <Inline>
-          <Avatar name={name} size={56} />
-          <Stack gap={4} style={styles.words}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {name}
-            </Text>
-            <Inline wrap gap={8}>
-              <ReservationStatusChip status={reservation.status} />
-              {phone && (
-                <Text variant="small" tone="secondary" selectable>
-                  {format.phone(phone)}
-                </Text>
-              )}
-            </Inline>
-          </Stack>
-          {actions}
-        </Inline>
+        <PersonHeader
+          name={name}
+          details={[phone && format.phone(phone)]}
+          badge={<ReservationStatusChip status={reservation.status} />}
+          actions={actions}
+        />
         {mark && <MarkNotice mark={mark} />}
         <CapacityWarning
           label={reservation.tableLabel}
@@ -116,4 +103,4 @@ export const ReservationDetail = ({reservation, actions}: Props) => {
   );
 };
 
-const styles = StyleSheet.create({words: {flex: 1}, note: {gap: 4}});
+const styles = StyleSheet.create({note: {gap: 4}});

@@ -1,14 +1,10 @@
 import type {ReservationFilter} from '@ropeline/core/contract/reservations';
 import {uniq} from 'es-toolkit';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useReservationsInfiniteQuery} from '../../api/reservations';
 import type {ButtonProps} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
-import {Inline} from '../../components/Inline';
 import {NoMatches} from '../../components/NoMatches';
 import {PagedList} from '../../components/PagedList';
 import {SearchField} from '../../components/SearchField';
@@ -19,6 +15,7 @@ import {useLayout} from '../../utils/useLayout';
 import {FilterSheet, type Filters} from './FilterSheet';
 import {ReservationRow} from './ReservationRow';
 import {Snapshot} from './Snapshot';
+import {useIsEmptyNight} from './useIsEmptyNight';
 
 type Props = {
   night: string;
@@ -53,29 +50,19 @@ export const ReservationList = ({night, selectedId, onOpen, add}: Props) => {
   });
   const isFiltered =
     filters.filter !== 'all' || filters.serverMemberId !== undefined;
-  const isEmptyNight =
-    !isFiltered && !search && query.currentData?.pages[0]?.items.length === 0;
+  const isEmptyNight = useIsEmptyNight(night);
 
   const header = (
     <>
-      <Inline gap={8}>
-        <View style={styles.search}>
-          <SearchField
-            label={t('reservations.search')}
-            value={typed}
-            onChange={setTyped}
-          />
-        </View>
-        {!isEmptyNight && (
-          <IconButton
-            icon={ListFilter}
-            label={t('reservations.filters.title')}
-            variant={isFiltered ? 'main' : 'outlined'}
-            onPress={() => setFiltering(true)}
-          />
-        )}
-      </Inline>
       {!isEmptyNight && !split && typed === '' && <Snapshot night={night} />}
+      <SearchField
+        label={t('reservations.search')}
+        value={typed}
+        onChange={setTyped}
+        filter={
+          !isEmptyNight && {isOn: isFiltered, onPress: () => setFiltering(true)}
+        }
+      />
       {!isEmptyNight && (
         <Segments
           label={t('reservations.filters.label')}
@@ -138,5 +125,3 @@ export const ReservationList = ({night, selectedId, onOpen, add}: Props) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({search: {flex: 1}});

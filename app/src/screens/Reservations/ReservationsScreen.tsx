@@ -2,44 +2,40 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import X from 'lucide-react-native/icons/x';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {HeaderButton} from '../../components/HeaderButton';
 import {IconButton} from '../../components/IconButton';
 import {ListDetail} from '../../components/ListDetail';
 import {NightPicker} from '../../components/NightPicker';
 import {Screen} from '../../components/Screen';
-import {radius} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
 import {useNightParam} from '../../navigation/useNightParam';
-import {useCan, useVenue} from '../../store/hooks';
+import {usePickedRow} from '../../navigation/usePickedRow';
+import {useCan} from '../../store/hooks';
 import {useLayout} from '../../utils/useLayout';
 import {Board} from './Board';
 import {EditButton} from './EditButton';
 import {LiveReservation} from './LiveReservation';
 import {ReservationList} from './ReservationList';
 import {Snapshot} from './Snapshot';
+import {useIsEmptyNight} from './useIsEmptyNight';
 
 /** A phone shows the list or the board. A wide screen has room for both. */
 export const ReservationsScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
   const {split} = useLayout();
-  const venue = useVenue();
   const mayEdit = useCan('reservations.edit');
   const seesAll = useCan('reservations.all');
   const [night, setNight] = useNightParam();
   const [wantsBoard, setWantsBoard] = useState(false);
-  const [selectedId, setSelectedId] = useState<string>();
+  const {pickedId, open, close} = usePickedRow('Reservation');
+  const isEmptyNight = useIsEmptyNight(night);
   const onlyBoard = wantsBoard && !split;
 
-  const open = useCallback(
-    (id: string) => (split ? setSelectedId(id) : go.to('Reservation', {id})),
-    [go, split],
-  );
-  const deselect = () => setSelectedId(undefined);
   const add = mayEdit
     ? {
         icon: Plus,
@@ -52,7 +48,7 @@ export const ReservationsScreen = () => {
     <NightPicker
       night={night}
       onChange={picked => {
-        deselect();
+        close();
         setNight(picked);
       }}
     />
@@ -66,13 +62,13 @@ export const ReservationsScreen = () => {
       message={t('reservations.pick.message')}
     />
   );
-  const selected = selectedId && (
+  const selected = pickedId && (
     <LiveReservation
-      id={selectedId}
+      id={pickedId}
       actions={
         <>
-          <EditButton id={selectedId} />
-          <IconButton icon={X} label={t('common.close')} onPress={deselect} />
+          <EditButton id={pickedId} />
+          <IconButton icon={X} label={t('common.close')} onPress={close} />
         </>
       }
     />
@@ -80,18 +76,16 @@ export const ReservationsScreen = () => {
 
   return (
     <Screen
-      band
       width="full"
       scroll={onlyBoard}
       title={t('reservations.title')}
-      subtitle={seesAll ? venue.name : t('reservations.assignedToYou')}
+      subtitle={seesAll ? undefined : t('reservations.assignedToYou')}
       actions={
         <>
-          {split && <View style={styles.nightPicker}>{nightPicker}</View>}
+          {split && nightPicker}
           {seesAll && !split && (
-            <Button
-              size="small"
-              variant="outlined"
+            <HeaderButton
+              alwaysLabelled
               icon={onlyBoard ? Rows3 : LayoutGrid}
               label={t(
                 onlyBoard
@@ -99,12 +93,11 @@ export const ReservationsScreen = () => {
                   : 'reservations.views.board',
               )}
               onPress={() => setWantsBoard(!wantsBoard)}
-              style={styles.viewSwitch}
             />
           )}
-          {add && <IconButton {...add} />}
         </>
       }
+      mainAction={!isEmptyNight && add}
       toolbar={
         split ? (
           <View style={styles.snapshot}>
@@ -121,7 +114,7 @@ export const ReservationsScreen = () => {
           list={
             <ReservationList
               night={night}
-              selectedId={split ? selectedId : undefined}
+              selectedId={pickedId}
               onOpen={open}
               add={add}
             />
@@ -134,7 +127,5 @@ export const ReservationsScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  nightPicker: {width: 340},
   snapshot: {paddingBottom: 12},
-  viewSwitch: {borderRadius: radius.round, paddingHorizontal: 12},
 });

@@ -60,7 +60,7 @@ export const SeatingFields = ({form, reservation}: Props) => {
 
   return (
     <>
-      <Columns minWidth={140} gap={12}>
+      <Columns minWidth={140}>
         <DateTimeField
           form={form}
           name="night"
@@ -79,7 +79,7 @@ export const SeatingFields = ({form, reservation}: Props) => {
           }
         />
       </Columns>
-      <Columns minWidth={140} gap={12}>
+      <Columns minWidth={140}>
         <NumberField
           form={form}
           name="partySize"

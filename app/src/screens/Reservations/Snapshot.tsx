@@ -7,21 +7,25 @@ import {useReservationSnapshotQuery} from '../../api/reservations';
 import {Tile} from '../../components/Tile';
 import {Tiles} from '../../components/Tiles';
 import {useFormat} from '../../store/useFormat';
+import {useLayout} from '../../utils/useLayout';
+import {ReservationFigures} from './ReservationFigures';
 
 type Props = {night: string};
-
-const NOT_LOADED = '–';
 
 export const Snapshot = ({night}: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
   const {currentData: totals} = useReservationSnapshotQuery({query: {night}});
+  const {split} = useLayout();
+
+  // On a phone, four tiles would push the list out of sight.
+  if (!split) return <ReservationFigures totals={totals} />;
   return (
     <Tiles>
       <Tile
         icon={CalendarCheck}
         label={t('reservations.snapshot.count')}
-        value={totals ? format.count(totals.count) : NOT_LOADED}
+        value={totals ? format.count(totals.count) : t('common.noFigure')}
         detail={
           totals &&
           t('reservations.snapshot.withoutTable', {count: totals.withoutTable})
@@ -30,7 +34,7 @@ export const Snapshot = ({night}: Props) => {
       <Tile
         icon={Users}
         label={t('reservations.snapshot.covers')}
-        value={totals ? format.count(totals.covers) : NOT_LOADED}
+        value={totals ? format.count(totals.covers) : t('common.noFigure')}
         detail={
           totals && t('reservations.snapshot.arrived', {count: totals.arrived})
         }
@@ -38,7 +42,9 @@ export const Snapshot = ({night}: Props) => {
       <Tile
         icon={Wine}
         label={t('reservations.snapshot.minSpend')}
-        value={totals ? format.money(totals.minSpendCents) : NOT_LOADED}
+        value={
+          totals ? format.money(totals.minSpendCents) : t('common.noFigure')
+        }
         detail={
           totals &&
           t('reservations.snapshot.deposits', {
@@ -49,7 +55,7 @@ export const Snapshot = ({night}: Props) => {
       <Tile
         icon={Armchair}
         label={t('reservations.snapshot.seated')}
-        value={totals ? format.count(totals.seated) : NOT_LOADED}
+        value={totals ? format.count(totals.seated) : t('common.noFigure')}
         detail={
           totals &&
           t('reservations.snapshot.toCome', {

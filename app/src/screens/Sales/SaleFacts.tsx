@@ -1,39 +1,27 @@
 import {receiptNumber} from '@ropeline/core/charges';
 import type {Sale} from '@ropeline/core/contract/sales';
 import {useTranslation} from 'react-i18next';
-import {DetailRow} from '../../components/DetailRow';
+import {factRows} from '../../components/factRows';
 import {RowGroup} from '../../components/RowGroup';
 
 type Props = {sale: Sale};
 
 export const SaleFacts = ({sale}: Props) => {
   const {t} = useTranslation();
-  const facts = [
-    ['number', receiptNumber(sale.id)],
+  const facts = factRows([
+    [t('sales.fields.number'), receiptNumber(sale.id)],
     [
-      'method',
+      t('sales.fields.method'),
       t(
         sale.staffConfirmed
           ? 'sales.ownTerminal'
           : `sales.methods.${sale.method}`,
       ),
     ],
-    ['cashier', sale.memberName],
-    ['guest', sale.guestName],
-    ['reference', sale.paymentRef],
-  ] as const;
+    [t('sales.fields.cashier'), sale.memberName],
+    [t('sales.fields.guest'), sale.guestName],
+    [t('sales.fields.reference'), sale.paymentRef],
+  ]);
 
-  return (
-    <RowGroup>
-      {facts.map(([fact, value]) =>
-        value ? (
-          <DetailRow
-            key={fact}
-            label={t(`sales.fields.${fact}`)}
-            value={value}
-          />
-        ) : null,
-      )}
-    </RowGroup>
-  );
+  return <RowGroup>{facts}</RowGroup>;
 };

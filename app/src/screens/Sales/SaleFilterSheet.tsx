@@ -25,9 +25,9 @@ export const SaleFilterSheet = ({filters, onChange, onClose}: Props) => {
 
   return (
     <Sheet
-      title={t('sales.filters.title')}
+      title={t('common.filters')}
       onClose={onClose}
-      footer={<Button label={t('sales.filters.show')} onPress={onClose} />}>
+      footer={<Button label={t('common.done')} onPress={onClose} />}>
       <SelectBox
         label={t('sales.fields.kind')}
         options={[

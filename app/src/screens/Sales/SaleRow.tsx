@@ -31,7 +31,6 @@ export const SaleRow = memo(({sale, selected, onOpen}: Props) => {
           : format.night(boughtOn),
         t(`sales.methods.${sale.method}`),
         sale.guestName ?? t('sales.heads', {count: sale.heads}),
-        sale.memberName,
       )}
       leading={<IconBadge icon={icons[sale.method]} />}
       trailing={

@@ -1,12 +1,10 @@
 import type {SaleFilters} from '@ropeline/core/contract/sales';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {IconButton} from '../../components/IconButton';
 import {ListDetail} from '../../components/ListDetail';
 import {NightPicker} from '../../components/NightPicker';
 import {Screen} from '../../components/Screen';
@@ -15,9 +13,9 @@ import {Stack} from '../../components/Stack';
 import {GUTTER} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
 import {useNightParam} from '../../navigation/useNightParam';
+import {usePickedRow} from '../../navigation/usePickedRow';
 import {useTonight} from '../../store/clock';
 import {useDebounced} from '../../utils/useDebounced';
-import {useLayout} from '../../utils/useLayout';
 import {SaleFilterSheet} from './SaleFilterSheet';
 import {SaleList} from './SaleList';
 import {SalePane} from './SalePane';
@@ -25,19 +23,14 @@ import {SalePane} from './SalePane';
 export const SalesScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
-  const {split} = useLayout();
   const tonight = useTonight();
   const [night, setNight] = useNightParam();
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<SaleFilters>({});
   const [filtering, setFiltering] = useState(false);
-  const [pickedId, setPickedId] = useState<string>();
+  const {pickedId, open} = usePickedRow('Sale');
   const search = useDebounced(typed).trim();
   const isFiltered = Object.values(filters).some(Boolean);
-  const open = useCallback(
-    (id: string) => (split ? setPickedId(id) : go.to('Sale', {id})),
-    [split, go],
-  );
 
   const empty =
     search || isFiltered ? (
@@ -60,18 +53,7 @@ export const SalesScreen = () => {
     );
 
   return (
-    <Screen
-      width="full"
-      scroll={false}
-      title={t('sales.title')}
-      actions={
-        <IconButton
-          icon={ListFilter}
-          variant={isFiltered ? 'main' : 'outlined'}
-          label={t('sales.filters.title')}
-          onPress={() => setFiltering(true)}
-        />
-      }>
+    <Screen width="full" scroll={false} title={t('sales.title')}>
       <ListDetail
         list={
           <>
@@ -81,6 +63,7 @@ export const SalesScreen = () => {
                 label={t('sales.search')}
                 value={typed}
                 onChange={setTyped}
+                filter={{isOn: isFiltered, onPress: () => setFiltering(true)}}
               />
               {isFiltered && (
                 <Button
@@ -94,7 +77,7 @@ export const SalesScreen = () => {
             </Stack>
             <SaleList
               wanted={{...filters, night, search}}
-              selectedId={split ? pickedId : undefined}
+              selectedId={pickedId}
               empty={empty}
               onOpen={open}
             />

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {Columns} from '../../components/Columns';
 import {MenuRow} from '../../components/MenuRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Section} from '../../components/Section';
@@ -15,7 +16,7 @@ export const Menus = ({menus}: Props) => {
   const navigation = useNavigation();
   const entries = useEntries();
 
-  return menus.map(menu => {
+  const sections = menus.map(menu => {
     const rows = entries.filter(entry => entry.in === menu);
     if (rows.length === 0) return null;
     return (
@@ -34,4 +35,9 @@ export const Menus = ({menus}: Props) => {
       </Section>
     );
   });
+  return (
+    <Columns minWidth={300} gap={20}>
+      {sections}
+    </Columns>
+  );
 };

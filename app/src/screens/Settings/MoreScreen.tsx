@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {MORE_MENUS} from '../../navigation/declarations';
 import {useGo} from '../../navigation/useGo';
-import {useVenue} from '../../store/hooks';
+import {useLayout} from '../../utils/useLayout';
 import {SignOutButton} from '../Accounts/SignOutButton';
 import {MemberCard} from './MemberCard';
 import {Menus} from './Menus';
@@ -12,13 +12,9 @@ import {Menus} from './Menus';
 export const MoreScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
-  const venue = useVenue();
+  const {rail} = useLayout();
   return (
-    <Screen
-      band
-      width="narrow"
-      title={t('navigation.more')}
-      subtitle={venue.name}>
+    <Screen title={t('navigation.more')}>
       <MemberCard>
         <Button
           variant="outlined"
@@ -28,7 +24,8 @@ export const MoreScreen = () => {
           onPress={() => go.to('VenuePicker')}
         />
       </MemberCard>
-      <Menus menus={MORE_MENUS} />
+      {/* The rail already lists the others. */}
+      <Menus menus={rail ? ['ownSettings'] : MORE_MENUS} />
       <SignOutButton />
     </Screen>
   );

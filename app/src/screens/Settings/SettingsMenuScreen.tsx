@@ -8,7 +8,7 @@ export const SettingsMenuScreen = () => {
   const {t} = useTranslation();
   const venue = useVenue();
   return (
-    <Screen title={t('settings.title')} subtitle={venue.name}>
+    <Screen width="wide" title={t('settings.title')} subtitle={venue.name}>
       <Menus menus={SETTINGS_MENUS} />
     </Screen>
   );

@@ -26,7 +26,7 @@ export const settingsScreens: AreaScreens<SettingsParams> = {
     component: SettingsMenuScreen,
     path: 'settings',
     title: 'settings.title',
-    listed: {in: 'setup', icon: Settings, order: 90},
+    listed: {in: 'setup', icon: Settings, order: 90, hint: 'settings.hint'},
   },
   EditVenue: {
     component: EditVenueScreen,

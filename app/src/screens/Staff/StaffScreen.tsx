@@ -5,7 +5,6 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useInvitesQuery, useStaffQuery} from '../../api/staff';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -50,13 +49,11 @@ export const StaffScreen = () => {
   return (
     <Screen
       title={t('staff.title')}
-      footer={
-        <Button
-          icon={UserPlus}
-          label={t('staff.invite.title')}
-          onPress={() => setInviting(true)}
-        />
-      }>
+      mainAction={{
+        icon: UserPlus,
+        label: t('staff.invite.title'),
+        onPress: () => setInviting(true),
+      }}>
       <QueryView query={staff}>
         {() => (
           <>

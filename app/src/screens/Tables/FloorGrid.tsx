@@ -1,10 +1,11 @@
 import type {Table} from '@ropeline/core/contract/tables';
 import {sectionsOf} from '@ropeline/core/tables';
-import {useState, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Section} from '../../components/Section';
 import {Stack} from '../../components/Stack';
+import {useSize} from '../../utils/useSize';
 
 type Props<Item> = {
   tables: Item[];
@@ -24,14 +25,11 @@ export const FloorGrid = <Item extends Table>({
   minWidth,
 }: Props<Item>) => {
   const {t} = useTranslation();
-  const [width, setWidth] = useState(0);
+  const {width, onLayout} = useSize();
   const columns = Math.max(2, Math.floor((width + GAP) / (minWidth + GAP)));
 
   return (
-    <Stack
-      gap={24}
-      // A hidden screen measures as zero.
-      onLayout={({nativeEvent: {layout}}) => setWidth(layout.width || width)}>
+    <Stack gap={24} onLayout={onLayout}>
       {sectionsOf(tables).map(group => (
         <Section
           key={group.section}

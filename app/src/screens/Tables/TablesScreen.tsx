@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTablesQuery} from '../../api/tables';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -43,7 +42,8 @@ export const TablesScreen = () => {
   return (
     <Screen
       title={t('tables.title')}
-      footer={inUse.length > 0 && <Button {...add} />}>
+      width="wide"
+      mainAction={inUse.length > 0 && add}>
       <QueryView query={query}>
         {() =>
           inUse.length > 0 ? (

@@ -12,10 +12,12 @@ import {
   useEditEventMutation,
 } from '../../../api/events';
 import {Button} from '../../../components/Button';
+import {Columns} from '../../../components/Columns';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {TextField} from '../../../components/form/TextField';
 import {useSchemaForm} from '../../../components/form/useSchemaForm';
 import {Section} from '../../../components/Section';
+import {Stack} from '../../../components/Stack';
 import {toast} from '../../../components/toast';
 import {useGo} from '../../../navigation/useGo';
 import {useTonight} from '../../../store/clock';
@@ -75,47 +77,52 @@ export const EventEditor = ({event}: Props) => {
   return (
     <FormScreen
       form={form}
+      width="wide"
       title={t(event ? 'events.editor.title' : 'events.editor.newTitle')}
       subtitle={event && t(`events.saleStates.${event.status}`)}
       submitLabel={t(event ? 'common.save' : 'events.editor.saveDraft')}>
-      <TextField
-        form={form}
-        name="name"
-        kind="name"
-        label={t('events.editor.name')}
-      />
-      <HoursFields form={form} event={event} />
-      <Section
-        title={t('events.editor.types')}
-        detail={
-          types.fields.length === 0 ? t('events.editor.noTypes') : undefined
-        }>
-        {types.fields.map(({key, id}, index) => (
-          <TicketTypeFields
-            key={key}
+      <Columns max={2} gap={24}>
+        <Stack>
+          <TextField
             form={form}
-            index={index}
-            saved={event?.ticketTypes.find(type => type.id === id)}
-            onRemove={() => types.remove(index)}
+            name="name"
+            kind="name"
+            label={t('events.editor.name')}
           />
-        ))}
-        {types.fields.length < MAX_TICKET_TYPES && (
-          <Button
-            icon={Plus}
-            variant="outlined"
-            label={t('events.editor.addType')}
-            onPress={() => types.append(blankType())}
+          <HoursFields form={form} event={event} />
+          <TextField
+            form={form}
+            name="description"
+            kind="note"
+            optional
+            label={t('events.editor.description')}
+            hint={t('events.editor.descriptionHint')}
           />
-        )}
-      </Section>
-      <TextField
-        form={form}
-        name="description"
-        kind="note"
-        optional
-        label={t('events.editor.description')}
-        hint={t('events.editor.descriptionHint')}
-      />
+        </Stack>
+        <Section
+          title={t('events.editor.types')}
+          detail={
+            types.fields.length === 0 ? t('events.editor.noTypes') : undefined
+          }>
+          {types.fields.map(({key, id}, index) => (
+            <TicketTypeFields
+              key={key}
+              form={form}
+              index={index}
+              saved={event?.ticketTypes.find(type => type.id === id)}
+              onRemove={() => types.remove(index)}
+            />
+          ))}
+          {types.fields.length < MAX_TICKET_TYPES && (
+            <Button
+              icon={Plus}
+              variant="outlined"
+              label={t('events.editor.addType')}
+              onPress={() => types.append(blankType())}
+            />
+          )}
+        </Section>
+      </Columns>
     </FormScreen>
   );
 };

@@ -18,6 +18,7 @@ export const TicketSalesScreen = ({route}: RouteProps<'TicketSales'>) => {
 
   return (
     <Screen
+      width="wide"
       scroll={false}
       title={t('events.sales.title')}
       actions={

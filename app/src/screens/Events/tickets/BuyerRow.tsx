@@ -22,7 +22,10 @@ export const BuyerRow = memo(({ticket}: Props) => {
       detail={joinDetails(
         ticket.typeName,
         buyerName && origin !== 'presale' && originName,
-        buyerEmail ?? (buyerPhone && format.phone(buyerPhone)),
+        buyerEmail ??
+          (buyerPhone
+            ? format.phone(buyerPhone)
+            : format.dateTime(ticket.createdAt)),
       )}
       trailing={<TicketStatusChip status={ticket.status} />}
       onPress={() => go.to('Ticket', {id})}

@@ -1,12 +1,9 @@
 import {ticketStatus, type TicketStatus} from '@ropeline/core/contract/enums';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useBuyersInfiniteQuery} from '../../../api/tickets';
 import {EmptyState} from '../../../components/EmptyState';
-import {IconButton} from '../../../components/IconButton';
-import {Inline} from '../../../components/Inline';
 import {NoMatches} from '../../../components/NoMatches';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {PagedList} from '../../../components/PagedList';
@@ -50,21 +47,14 @@ export const Buyers = ({eventId}: Props) => {
 
   return (
     <>
-      <Inline style={styles.tools}>
-        <View style={styles.search}>
-          <SearchField
-            label={t('tickets.search')}
-            value={typed}
-            onChange={setTyped}
-          />
-        </View>
-        <IconButton
-          icon={ListFilter}
-          variant={status ? 'main' : 'outlined'}
-          label={t('tickets.filter')}
-          onPress={() => setPicking(true)}
+      <View style={styles.tools}>
+        <SearchField
+          label={t('tickets.search')}
+          value={typed}
+          onChange={setTyped}
+          filter={{isOn: Boolean(status), onPress: () => setPicking(true)}}
         />
-      </Inline>
+      </View>
       <PagedList
         query={query}
         header={
@@ -94,5 +84,4 @@ export const Buyers = ({eventId}: Props) => {
 
 const styles = StyleSheet.create({
   tools: {paddingHorizontal: GUTTER, paddingVertical: 4},
-  search: {flex: 1},
 });

@@ -1,7 +1,9 @@
 import type {TicketDetail} from '@ropeline/core/contract/tickets';
 import {pricePaidFor} from '@ropeline/core/soldTickets';
+import Contact from 'lucide-react-native/icons/contact';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
-import {DetailRow} from '../../../components/DetailRow';
+import {factRows} from '../../../components/factRows';
 import {MenuRow} from '../../../components/MenuRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {useGo} from '../../../navigation/useGo';
@@ -15,38 +17,32 @@ export const TicketFacts = ({ticket}: Props) => {
   const go = useGo();
   const format = useFormat();
   const {buyerPhone, checkedInAt, customerId, sale} = ticket;
-  const facts = [
-    ['email', ticket.buyerEmail],
-    ['phone', buyerPhone && format.phone(buyerPhone)],
-    ['paid', sale && format.money(pricePaidFor(ticket))],
-    ['issued', format.dateTime(ticket.createdAt)],
+  const facts = factRows([
+    [t('tickets.fields.email'), ticket.buyerEmail],
+    [t('tickets.fields.phone'), buyerPhone && format.phone(buyerPhone)],
+    [t('tickets.fields.paid'), sale && format.money(pricePaidFor(ticket))],
+    [t('tickets.fields.issued'), format.dateTime(ticket.createdAt)],
     [
-      'checkedIn',
+      t('tickets.fields.checkedIn'),
       checkedInAt &&
         joinDetails(format.dateTime(checkedInAt), ticket.checkedInByName),
     ],
-    ['promoter', ticket.promoterName],
-  ] as const;
+    [t('tickets.fields.promoter'), ticket.promoterName],
+  ]);
 
   return (
     <RowGroup>
-      {facts.map(([fact, value]) =>
-        value ? (
-          <DetailRow
-            key={fact}
-            label={t(`tickets.fields.${fact}`)}
-            value={value}
-          />
-        ) : null,
-      )}
+      {facts}
       {sale && (
         <MenuRow
+          icon={ReceiptText}
           label={t('tickets.openSale')}
           onPress={() => go.to('Sale', {id: sale.id})}
         />
       )}
       {customerId !== null && (
         <MenuRow
+          icon={Contact}
           label={t('tickets.openCustomer')}
           onPress={() => go.to('Customer', {id: customerId})}
         />
