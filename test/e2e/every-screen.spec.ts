@@ -1,7 +1,12 @@
 import {readdirSync} from 'node:fs';
-import {can, ROLES} from '@ropeline/core/permissions';
+import {ROLES} from '@ropeline/core/permissions';
 import {difference} from 'es-toolkit';
-import {addressOf, memberScreens, signedOutScreens} from '../screens/catalogue';
+import {
+  addressOf,
+  mayOpen,
+  memberScreens,
+  signedOutScreens,
+} from '../screens/catalogue';
 import {declaredScreens} from '../screens/declaredScreens';
 import {startTour} from '../screens/tour';
 import {sampleVenue} from '../screens/venues';
@@ -100,9 +105,7 @@ for (const role of ROLES) {
     test.slow();
     server.clock.set(friday('00:50'));
     const venue = await sampleVenue(server);
-    const allowed = declaredScreens
-      .filter(({permission}) => !permission || can(role, permission))
-      .map(({name}) => name);
+
     const tour = startTour(page);
 
     await page.setViewportSize({width: WIDTHS[role] ?? 360, height: 800});
@@ -110,7 +113,7 @@ for (const role of ROLES) {
     await visitAll(
       page,
       tour,
-      memberScreens.filter(({screen}) => allowed.includes(screen)),
+      memberScreens.filter(entry => mayOpen(role, entry)),
       venue,
     );
   });

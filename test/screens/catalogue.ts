@@ -1,4 +1,6 @@
+import {can} from '@ropeline/core/permissions';
 import {FRIDAY} from '../support/times';
+import {declaredScreens} from './declaredScreens';
 import {doorScreens} from './doorScreens';
 import {inTurn, openRow, pick, press, pressIfShown, type} from './moves';
 
@@ -142,6 +144,13 @@ export const memberScreens = [
   {screen: 'NotFound', path: 'nowhere'},
   ...doorScreens,
 ];
+
+export const mayOpen = (role, entry) => {
+  const permission =
+    entry.permission ??
+    declaredScreens.find(({name}) => name === entry.screen).permission;
+  return !permission || can(role, permission);
+};
 
 /** Null when the venue lacks a row that the address names. */
 export const addressOf = (path, {rows}) => {

@@ -30,6 +30,7 @@ export const doorScreens = [
   {
     screen: 'Door',
     path: 'door/scan',
+    permission: 'door.scan',
     states: {
       green: scan(({unusedCodes}) => unusedCodes.pop()),
       amber: scan(({usedCode}) => usedCode),
@@ -46,6 +47,7 @@ export const doorScreens = [
   {
     screen: 'Door',
     path: 'door/ga',
+    permission: 'door.count',
     states: {
       charge: openCharge,
       'walk-up': press('Walk-up ticket'),

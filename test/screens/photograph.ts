@@ -1,8 +1,7 @@
-import {can, ROLES} from '@ropeline/core/permissions';
+import {ROLES} from '@ropeline/core/permissions';
 import {kebabCase} from 'es-toolkit';
 import {signIn} from '../e2e/support/actions';
-import {addressOf, memberScreens, signedOutScreens} from './catalogue';
-import {declaredScreens} from './declaredScreens';
+import {addressOf, mayOpen, memberScreens, signedOutScreens} from './catalogue';
 import {startTour} from './tour';
 
 const TALLEST = 2400;
@@ -46,10 +45,7 @@ const shotsOf = (entries, venue) =>
       : [];
   });
 
-const firstRoleFor = ({screen}) => {
-  const {permission} = declaredScreens.find(({name}) => name === screen);
-  return ROLES.find(role => !permission || can(role, permission));
-};
+const firstRoleFor = entry => ROLES.find(role => mayOpen(role, entry));
 
 /** What these roles see is not what an owner sees. */
 const OWN_VIEWS = {
