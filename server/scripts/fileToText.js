@@ -1,6 +1,5 @@
 // Writes the spreadsheet on standard input to standard output as UTF-8 text.
 // The server runs this as a process of its own, with limits on time and memory.
-// Its argument is the encoding of a text file that does not show its own.
 
 import {buffer} from 'node:stream/consumers';
 import chardet from 'chardet';
@@ -13,8 +12,6 @@ const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 const EXIT_TOO_LARGE = 2;
 // Deflate packs a thousand bytes into one, so only a small slice is safe to unpack.
 const SLICE_BYTES = 16 * 1024;
-// Unicode shows itself. Code pages are told apart by prose, which names are not.
-const SURE = 80;
 
 /**
  * An archive can lie about its sizes, so the reader gets only what was counted.
@@ -57,11 +54,6 @@ const parseNumber = stored =>
     ? String(Number(stored))
     : Number(stored).toExponential();
 
-/** @param {Buffer} text */
-const encodingOf = text =>
-  chardet.analyse(text).find(({confidence}) => confidence >= SURE)?.name ??
-  String(process.argv[2]);
-
 const bytes = await buffer(process.stdin);
 const isWorkbook = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 process.stdout.write(
@@ -69,5 +61,5 @@ process.stdout.write(
     ? Papa.unparse(await readSheet(repackWithinLimit(bytes), {parseNumber}), {
         delimiter: '\t',
       })
-    : iconv.decode(bytes, encodingOf(bytes)),
+    : iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8'),
 );

@@ -23,7 +23,7 @@ export const readSheet = async (
   source: ImportSource,
   country: string,
 ): Promise<ImportSheet> => {
-  const text = await readText(source, country);
+  const text = await readText(source);
   const {isTexted, delimiter, header, titles, columns} = findLayout(kind, text);
 
   const rows: ImportSheet['rows'] = [];

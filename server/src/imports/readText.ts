@@ -5,7 +5,6 @@ import {
 } from '@ropeline/core/contract/imports';
 import {noop, Semaphore} from 'es-toolkit';
 import {FILE_TO_TEXT_SCRIPT} from '../paths';
-import {codePageOf} from './codePages';
 import {tooLarge, unreadable} from './refusals';
 
 const HEAP_MB = 512;
@@ -28,16 +27,12 @@ const refusalFor = ({code, syscall, message}: ExecFileException) => {
 };
 
 /** In a process of its own, so that no file can stall a door or exhaust our memory. */
-const fileToText = async (file: Buffer, country: string) => {
+const fileToText = async (file: Buffer) => {
   await readers.acquire();
   return new Promise<string>((resolve, reject) => {
     const reader = execFile(
       process.execPath,
-      [
-        `--max-old-space-size=${HEAP_MB}`,
-        FILE_TO_TEXT_SCRIPT,
-        codePageOf(country),
-      ],
+      [`--max-old-space-size=${HEAP_MB}`, FILE_TO_TEXT_SCRIPT],
       {timeout: TIMEOUT_MS, maxBuffer: MAX_TEXT_BYTES, env: {}},
       (error, text) => (error ? reject(refusalFor(error)) : resolve(text)),
     );
@@ -45,14 +40,14 @@ const fileToText = async (file: Buffer, country: string) => {
   }).finally(() => readers.release());
 };
 
-export const readText = async (source: ImportSource, country: string) => {
+export const readText = async (source: ImportSource) => {
   const content =
     'text' in source ? source.text : Buffer.from(source.base64, 'base64');
   if (Buffer.byteLength(content) > MAX_IMPORT_BYTES)
     throw tooLarge('That list is larger than 10 MB.');
 
   const text =
-    typeof content === 'string' ? content : await fileToText(content, country);
+    typeof content === 'string' ? content : await fileToText(content);
   if (text.includes('\0')) throw notASheet();
   return text;
 };
