@@ -63,4 +63,12 @@ const minuteOfDay = (time: string) =>
 export const minutesIntoNight = (time: string, nightCutoff: string) =>
   (minuteOfDay(time) - minuteOfDay(nightCutoff) + DAY_MINUTES) % DAY_MINUTES;
 
+/** Undefined for a zone that has no country, or several. */
+export const countryOfZone = (timezone: string) => {
+  const countries = moment.tz
+    .countries()
+    .filter(country => moment.tz.zonesForCountry(country).includes(timezone));
+  return countries.length === 1 ? countries[0] : undefined;
+};
+
 export const isTimezone = (name: string) => moment.tz.zone(name)?.name === name;

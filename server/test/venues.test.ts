@@ -6,15 +6,19 @@ import {useServer} from './useServer';
 
 const server = useServer();
 
-test('the creator becomes owner, and the cut-off defaults to 06:00', async () => {
+test('the creator becomes owner, and the cut-off and the country have defaults', async () => {
   const user = await addUser(server);
   await user.post('/venues', {
     ...NEW_YORK,
     name: 'Cellar',
     nightCutoff: undefined,
+    country: undefined,
   });
   expect(await user.get('/venues')).toMatchObject([
-    {venue: {name: 'Cellar', nightCutoff: '06:00'}, member: {role: 'owner'}},
+    {
+      venue: {name: 'Cellar', nightCutoff: '06:00', country: 'US'},
+      member: {role: 'owner'},
+    },
   ]);
 });
 

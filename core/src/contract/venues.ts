@@ -46,6 +46,9 @@ const venueFields = z.object({
 });
 
 const newVenue = venueFields.extend({
+  country: venueFields.shape.country
+    .optional()
+    .describe("Phone numbers are read by it. Left out, the time zone's."),
   nightCutoff: clockTime.default(DEFAULT_NIGHT_CUTOFF),
 });
 export type NewVenue = z.infer<typeof newVenue>;

@@ -1,9 +1,10 @@
 import type {User} from '@ropeline/core/contract/accounts';
 import type {NewVenue, VenueChanges} from '@ropeline/core/contract/venues';
 import {spansCutoff} from '@ropeline/core/covers';
+import {countryOfZone} from '@ropeline/core/nights';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
-import {conflict} from '../http/errors';
+import {conflict, invalid} from '../http/errors';
 import {retimeHolds} from '../reservations/retimeHolds';
 import type {Services} from '../services';
 import {changeVenue, lockVenue} from './lock';
@@ -37,9 +38,11 @@ export const createVenue = (
   fields: NewVenue,
 ) =>
   db.transaction().execute(async trx => {
+    const country = fields.country ?? countryOfZone(fields.timezone);
+    if (!country) throw invalid({country: 'required'});
     const venue = await trx
       .insertInto('venues')
-      .values({...fields, createdAt: clock.now()})
+      .values({...fields, country, createdAt: clock.now()})
       .returningAll()
       .executeTakeFirstOrThrow();
     await trx
