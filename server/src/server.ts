@@ -6,6 +6,7 @@ import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {createBackground} from './background';
 import type {Database} from './db/database';
 import {migrate} from './db/migrate';
+import {analyzeGrownTables} from './db/statistics';
 import {features} from './features';
 import {answerErrors} from './http/answerErrors';
 import {guardRequests} from './http/guards';
@@ -55,6 +56,7 @@ export const buildServer = async ({
     await nudges.stop();
     await db.close();
   });
+  background.every(2000, 'statistics', () => analyzeGrownTables(services.db));
 
   logRequests(app);
   await guardRequests(app, services);
