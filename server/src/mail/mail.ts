@@ -16,6 +16,12 @@ const SMTP_TIMEOUT_MS = 8000;
 export const smtpMail = (url: string, from: string): Mail => {
   const transport = nodemailer.createTransport({
     url,
+    // A rush reuses its connections. They close soon after, so none holds up an exit.
+    pool: true,
+    idleTimeout: 500,
+    // More than buyers' mail takes, and no second try, so that no mail waits for another.
+    maxConnections: 64,
+    maxRequeues: 0,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
