@@ -32,8 +32,9 @@ export const sweep = <Item>(
   name: string,
   find: (services: Services) => Promise<Item[]>,
   work: (services: Services, item: Item) => Promise<unknown>,
+  everyMs = SWEEP_MS,
 ) =>
-  services.background.every(SWEEP_MS, name, async () => {
+  services.background.every(everyMs, name, async () => {
     const until = performance.now() + TURN_MS;
     while (performance.now() < until) {
       const items = await find(services);

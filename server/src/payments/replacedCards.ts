@@ -1,3 +1,4 @@
+import {DAY_MS, MINUTE_MS} from '@ropeline/core/nights';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {beginRefunds} from '../refunds/beginRefunds';
@@ -5,6 +6,7 @@ import type {Services} from '../services';
 import {changeVenue} from '../venues/lock';
 import {readVenue} from '../venues/readVenue';
 import {abandonCard, type SaleKey} from './abandonedCards';
+import {sweep} from './pacing';
 
 // Every later try at one charge names its first unanswered card. Of those
 // tries, the cash stands, or else the last card.
@@ -54,7 +56,7 @@ const takeBackWalkUps = async (trx: Db, {venueId, id}: SaleKey) => {
     .execute();
 };
 
-export const undoReplacedCard = (services: Services, {venueId, id}: SaleKey) =>
+const undoReplacedCard = (services: Services, {venueId, id}: SaleKey) =>
   changeVenue(services, venueId, async trx => {
     const now = services.clock.now();
     const card = await replacedCards(trx)
@@ -71,3 +73,25 @@ export const undoReplacedCard = (services: Services, {venueId, id}: SaleKey) =>
     });
     await takeBackWalkUps(trx, card);
   });
+
+const replacedLately = ({db, clock}: Services) =>
+  replacedCards(db)
+    .where(
+      'later.createdAt',
+      '>',
+      new Date(clock.now().getTime() - DAY_MS).toJSON(),
+    )
+    .execute();
+
+export const sweepReplacedCards = (services: Services) => {
+  const name = 'undoing a replaced card';
+  sweep(services, name, replacedLately, undoReplacedCard);
+  // Cash can sync days late, but all history is too much to read every second.
+  sweep(
+    services,
+    name,
+    ({db}) => replacedCards(db).execute(),
+    undoReplacedCard,
+    MINUTE_MS,
+  );
+};

@@ -19,7 +19,7 @@ import {
   startCard,
 } from './doorCards';
 import {claimDue, sweep, waitBriefly} from './pacing';
-import {replacedCards, undoReplacedCard} from './replacedCards';
+import {sweepReplacedCards} from './replacedCards';
 import {settleChargeById} from './settleCharge';
 
 export const payments: Feature = ({serve, services}) => {
@@ -70,12 +70,7 @@ export const payments: Feature = ({serve, services}) => {
     () => claimDue(unattended, 'charges'),
     settleChargeById,
   );
-  sweep(
-    unattended,
-    'undoing a replaced card',
-    ({db}) => replacedCards(db).execute(),
-    undoReplacedCard,
-  );
+  sweepReplacedCards(unattended);
   sweep(
     unattended,
     'closing a terminal sale',
