@@ -7,7 +7,8 @@ import {sql} from 'kysely';
 import {z} from 'zod';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
-import {afterKey, matchesQuery, PAGE_LIMIT, toPage} from '../db/pages';
+import {afterKey, PAGE_LIMIT, toPage} from '../db/pages';
+import {matchesByTrigrams} from '../db/trigrams';
 import {found} from '../http/errors';
 import {markOn, marksInForce} from './marks';
 
@@ -51,7 +52,7 @@ export const listCustomers = async (
 
   // Paged by name, a search for Zoe would first read everyone from A to Y.
   const matches = await listed
-    .where(matchesQuery('c.searchText', search))
+    .where(matchesByTrigrams('c.searchText', search))
     .where(afterKey(after, {'c.id': field.id}, 'asc'))
     .orderBy('c.id')
     .execute();

@@ -86,8 +86,8 @@ const READ = `
       'question', question, 'refusal', refusal)), '[]')
       from operations where venue_id = $1 and local_id = any($2)) as seen,
     (select coalesce(json_agg(r), '[]') from (
-      select night, gender, sum(count) as count from check_ins
-      where venue_id = $1 and night = any($10) and source = 'ga' group by 1, 2) r) as ga_counts,
+      select night, sum(men) as men, sum(women) as women from door_totals
+      where venue_id = $1 and night = any($10) group by 1) r) as ga_counts,
     ${rowsAsJson('tickets', inList('id', 'refs'))} as tickets,
     ${rowsAsJson('entries', inList('id', 'refs'))} as entries,
     ${rowsAsJson('reservations', inList('id', 'refs'))} as reservations,
@@ -107,7 +107,7 @@ export type SeenOperation = {
 
 type Read = DoorSets & {
   seen: SeenOperation[];
-  gaCounts: {night: string; gender: 'men' | 'women'; count: number}[];
+  gaCounts: {night: string; men: number; women: number}[];
 };
 
 /** Reads all that a batch needs in one statement. Call it under the venue lock. */
@@ -126,8 +126,8 @@ export const readBook = async (
   const {seen, gaCounts, ...sets} = found(row);
 
   const book = new Book({...sets, venue});
-  for (const {night, gender, count} of gaCounts)
-    book.tally(night)[gender] = count;
+  for (const {night, ...counts} of gaCounts)
+    Object.assign(book.tally(night), counts);
 
   // Buyers' holds take no venue lock, so a walk-up must also lock its stock.
   const soldTypeIds = keysOf('ticketTypeIds');

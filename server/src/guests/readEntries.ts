@@ -82,9 +82,10 @@ export const listEntries = async (
     all: sql`true`,
     allTime: sql`true`,
     awaited: sql`${arrivedOn(night)} < e.party_size`,
+    // "is true" keeps the plan on the list's own index, which stops at a page.
     arrived: sql`e.id in (
       select ref_id from check_ins
-      where venue_id = ${actor.venue.id} and night = ${night} and source = 'guest_list' and count > 0)`,
+      where venue_id = ${actor.venue.id} and night = ${night} and source = 'guest_list' and count > 0) is true`,
   };
   // Each part comes off the index in order, so neither is read beyond a page.
   const pageOf = (part: RawBuilder<unknown>) => sql`(

@@ -31,7 +31,7 @@ const whatNeedsDoing = async (db: Db, venue: Venue) => {
       exists (${rowsOf('invites')}) or exists (${rowsOf('members')} offset 1) as staff,
       exists (${rowsOf('events')} and status <> 'draft') as event,
       (select count(*) from (
-        ${rowsOf('flags')} and (handled_at is not null) = false
+        ${rowsOf('flags')} and handled_at is null
         limit ${sql.lit(MOST_FLAGS_COUNTED)}
       ) open) as open_flags`,
   );

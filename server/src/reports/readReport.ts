@@ -55,7 +55,6 @@ const readSums = async (db: Db, scope: Scope, now: Date) => {
     gender: await genderSplit(db, scope, totals),
     promotions: await promotionRedemptions(db, scope),
     events: await eventResults(db, scope, now),
-    ticketSales: await ticketSalesOverTime(db, scope),
     staff: await staffResults(db, scope),
     servers: await serverResults(db, scope),
     flags: await flagCounts(db, scope),
@@ -67,13 +66,15 @@ export const readReport = async (
   scope: Scope,
   now: Date,
 ): Promise<Report> => {
-  const [sums, customers] = await Promise.all([
+  const [sums, customers, ticketSales] = await Promise.all([
     // One snapshot, so that the parts add up while the doors are selling.
     db
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute(trx => readSums(trx, scope, now)),
+    // These two read every row, so they run alongside.
     customerResults(db, scope),
+    ticketSalesOverTime(db, scope),
   ]);
-  return {from: scope.from, to: scope.to, ...sums, customers};
+  return {from: scope.from, to: scope.to, ...sums, customers, ticketSales};
 };

@@ -6,7 +6,8 @@ import {sql} from 'kysely';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
 import {lookUpFrom} from '../db/lookUp';
-import {afterKey, matchesQuery, PAGE_LIMIT, toPage} from '../db/pages';
+import {afterKey, PAGE_LIMIT, toPage} from '../db/pages';
+import {matchesByTrigrams} from '../db/trigrams';
 import {findEvent} from '../events/readEvents';
 import {found} from '../http/errors';
 import {readSale} from '../sales/readSales';
@@ -39,7 +40,7 @@ export const listTickets = async (
       eb.or([
         search.includes('@')
           ? eb('buyerEmail', '=', search.toLowerCase())
-          : matchesQuery('searchText', search),
+          : matchesByTrigrams('searchText', search),
         eb('codeHash', 'in', candidateHashes(search)),
       ]),
     )

@@ -93,7 +93,8 @@ create index on tickets (sale_id) where sale_id is not null;
 create index on tickets (order_id) where order_id is not null;
 create index on tickets (customer_id) where customer_id is not null;
 create index on tickets (buyer_email) where buyer_email is not null;
-create index on tickets using gin (search_text gin_trgm_ops);
+create index on tickets using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 128);
+create index on tickets (event_id) where search_text ~ '^[a-z ]*[^a-z #]';
 create trigger stamp before insert or update on tickets
   for each row execute function stamp_row();
 

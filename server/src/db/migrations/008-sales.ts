@@ -51,8 +51,10 @@ create index on sales (member_id, night, created_at, id) where member_id is not 
 create index on sales (ticket_type_id) where ticket_type_id is not null;
 create index on sales (venue_id, seq) where member_id is not null;
 create index on sales (event_id, id) where event_id is not null;
-create index on sales (customer_id) where customer_id is not null;
+create index on sales (customer_id) include (venue_id, night, status, amount_cents)
+  where customer_id is not null;
 create index on sales (venue_id, replaces_sale_id) where replaces_sale_id is not null;
+create index on sales (created_at) where replaces_sale_id is not null;
 create index on sales (created_at) where status = 'pending';
 create trigger stamp before insert or update on sales
   for each row execute function stamp_row();

@@ -36,7 +36,10 @@ create table check_ins (
 create index on check_ins (venue_id, seq);
 create index on check_ins (venue_id, night, id);
 create index on check_ins (ref_id, night) where ref_id is not null;
-create index on check_ins (customer_id, night) where customer_id is not null;
+create index on check_ins (ref_id) include (count) where source = 'reservation';
+create index on check_ins (venue_id, night) include (ref_id, count) where source = 'guest_list';
+create index on check_ins (customer_id, night) include (venue_id, count)
+  where customer_id is not null;
 create trigger stamp before insert or update on check_ins
   for each row execute function stamp_row();
 
@@ -99,5 +102,6 @@ create table flags (
   foreign key (venue_id, handled_by) references members (venue_id, id)
 );
 create index on flags (venue_id, night);
-create index on flags (venue_id, (handled_at is not null), at, id);
+create index on flags (venue_id, at, id) where handled_at is null;
+create index on flags (venue_id, at, id) where handled_at is not null;
 `;
