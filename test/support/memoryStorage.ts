@@ -1,3 +1,9 @@
+/** The limit of Android 11's SQLite. */
+const withinLimit = keys => {
+  if (keys.length > 999) throw new Error('too many SQL variables');
+  return keys;
+};
+
 /** AsyncStorage in memory. With `isFull` set, every write fails. */
 export const memoryStorage = (values = new Map()) => {
   const storage = {
@@ -5,7 +11,9 @@ export const memoryStorage = (values = new Map()) => {
     isFull: false,
     getItem: async key => values.get(key) ?? null,
     getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+      Object.fromEntries(
+        withinLimit(keys).map(key => [key, values.get(key) ?? null]),
+      ),
     getAllKeys: async () => [...values.keys()],
     setItem: (key, value) => storage.setMany({[key]: value}),
     setMany: async entries => {
@@ -13,7 +21,8 @@ export const memoryStorage = (values = new Map()) => {
       for (const [key, value] of Object.entries(entries))
         values.set(key, value);
     },
-    removeMany: async keys => keys.forEach(key => values.delete(key)),
+    removeMany: async keys =>
+      withinLimit(keys).forEach(key => values.delete(key)),
   };
   return storage;
 };
