@@ -1,9 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,10 +11,10 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../constants/palette';
 import {GUTTER, radius, shadow} from '../constants/theme';
+import {useDevice} from '../device/useDevice';
 import {IconButton} from './IconButton';
 import {Inline} from './Inline';
 import {Text} from './Text';
-import {handDownToast} from './toast';
 import {Toasts} from './Toasts';
 
 export type OverlayProps = {
@@ -44,17 +43,12 @@ export const Overlay = ({
 }: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {Layer} = useDevice();
   const insets = useSafeAreaInsets();
   const atBottom = placement === 'bottom';
-  useEffect(handDownToast, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -115,7 +109,7 @@ export const Overlay = ({
         </View>
       </KeyboardAvoidingView>
       <Toasts />
-    </Modal>
+    </Layer>
   );
 };
 

@@ -1,9 +1,11 @@
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {officePalette, radius, shadow, type Tone} from '../constants/theme';
 import {Inline} from './Inline';
 import {Text} from './Text';
+import {handDownToast} from './toast';
 
 type Props = {isVisible: boolean; text1?: string; text2?: string};
 
@@ -38,6 +40,7 @@ const cards = {
 /** Taps pass through, so a toast never stands between staff and a control. */
 export const Toasts = () => {
   const {top} = useSafeAreaInsets();
+  useEffect(handDownToast, []);
   return (
     <View style={styles.layer}>
       <Toast config={cards} topOffset={top + 12} swipeable={false} />

@@ -20,6 +20,13 @@ export type DatePickerProps = {
   children?: ReactNode;
 };
 
+export type LayerProps = {
+  label: string;
+  /** For Escape and Android's Back. */
+  onClose?: () => void;
+  children: ReactNode;
+};
+
 export type PickedFile = {
   name: string;
   size: number;
@@ -37,6 +44,8 @@ export type Device = {
   openSettings: (() => void) | null;
   /** Fills a field's frame, shows the value and opens the system's picker. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Lays a sheet or a dialog over the whole window. */
+  Layer: ComponentType<LayerProps>;
   /** Makes a browser ask before it closes or reloads. Returns the function that stops that. */
   askBeforeClosing: () => () => void;
   printers: Printers;

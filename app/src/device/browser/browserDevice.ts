@@ -4,6 +4,7 @@ import {vibrations} from '../vibrations';
 import {BrowserCamera} from './BrowserCamera';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {browserFiles} from './browserFiles';
+import {BrowserLayer} from './BrowserLayer';
 import {browserPrinters} from './browserPrinters';
 
 const TOKEN_KEY = 'ropeline.signIn';
@@ -37,6 +38,7 @@ export const browserDevice: Device = {
   CameraView: BrowserCamera,
   openSettings: null,
   DatePicker: BrowserDatePicker,
+  Layer: BrowserLayer,
   askBeforeClosing,
   printers: browserPrinters,
   tokenStore: {

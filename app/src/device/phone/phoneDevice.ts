@@ -15,6 +15,7 @@ import {PhoneCamera} from './PhoneCamera';
 import {PhoneDatePicker} from './PhoneDatePicker';
 import {phoneFeedback} from './phoneFeedback';
 import {phoneFiles} from './phoneFiles';
+import {PhoneLayer} from './PhoneLayer';
 
 const service = 'com.ropeline.app.session';
 
@@ -23,6 +24,7 @@ export const phoneDevice: Device = {
   CameraView: PhoneCamera,
   openSettings: () => Linking.openSettings(),
   DatePicker: PhoneDatePicker,
+  Layer: PhoneLayer,
   askBeforeClosing: () => noop,
   printers: createThermalPrinters(findLanTargets),
   tokenStore: {

@@ -74,7 +74,7 @@ export const ScanTab = () => {
         listening={listening}
         onCode={admit.byCode}
       />
-      {asking && isFocused && (
+      {asking && isFocused && !isCovered && (
         <EventsSheet events={events} onClose={() => setChoosing(false)} />
       )}
     </TabFrame>
