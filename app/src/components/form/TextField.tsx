@@ -14,7 +14,8 @@ const keyboards = {
   phone: {inputMode: 'tel', autoComplete: 'off'},
   url: {inputMode: 'url', autoCapitalize: 'none', autoCorrect: false},
   code: {autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false},
-  note: {multiline: true, onSubmitEditing: undefined},
+  // iOS lifts a field above the keyboard only if it does not scroll by itself.
+  note: {multiline: true, scrollEnabled: false, onSubmitEditing: undefined},
 } as const;
 
 export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<

@@ -1,5 +1,5 @@
 import {MAX_CODE_LENGTH} from '@ropeline/core/ticketCodes';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 
@@ -17,6 +17,10 @@ export const ScannerInput = ({listening, onCode}: Props) => {
   const input = useRef<TextInput>(null);
   const lastKey = useRef('');
   const [losses, setLosses] = useState(0);
+  const [scans, setScans] = useState(0);
+
+  // A phone ignores a clear() that is called before the last key has been rendered.
+  useLayoutEffect(() => input.current?.clear(), [scans]);
 
   useEffect(() => {
     if (!listening) return;
@@ -39,7 +43,7 @@ export const ScannerInput = ({listening, onCode}: Props) => {
       onKeyPress={({nativeEvent}) => (lastKey.current = nativeEvent.key)}
       onSubmitEditing={({nativeEvent}) => {
         onCode(nativeEvent.text);
-        input.current?.clear();
+        setScans(count => count + 1);
       }}
       onBlur={() => {
         // Whoever moves on by the Tab key is not pulled back.
