@@ -6,6 +6,7 @@ import {fireEvent, renderAsync, screen} from '@testing-library/react-native';
 import {NativeModules, Platform, Vibration} from 'react-native';
 import {findLanTargets} from '../src/device/phone/findLanTargets';
 import {phoneDevice} from '../src/device/phone/phoneDevice';
+import {DeviceContext} from '../src/device/useDevice';
 import {camera, showCode} from './support/nativeCamera';
 
 const {CameraView, DatePicker, feedback, files} = phoneDevice;
@@ -85,7 +86,9 @@ test.each([
   async (mode, value, shown, picked) => {
     const onChange = jest.fn();
     await renderAsync(
-      <DatePicker {...{mode, value, onChange}} label="Starts" />,
+      <DeviceContext value={phoneDevice}>
+        <DatePicker {...{mode, value, onChange}} label="Starts" />
+      </DeviceContext>,
     );
 
     fireEvent.press(screen.getByRole('button', {name: `Starts: ${shown}`}));
