@@ -83,7 +83,7 @@ test('a reset signs other devices out, and the password can be changed again', a
   await enterPassword(page, email, 'a second password');
   await button(page, /Test Club/).click();
   await openTab(page, 'More');
-  await button(page, 'Settings').click();
+  await button(page, /^Settings/).click();
   await button(page, /Your account/).click();
   await button(page, /Change password/).click();
   await fillIn(page, {

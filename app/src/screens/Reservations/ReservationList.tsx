@@ -50,7 +50,7 @@ export const ReservationList = ({night, selectedId, onOpen, add}: Props) => {
   });
   const isFiltered =
     filters.filter !== 'all' || filters.serverMemberId !== undefined;
-  const isEmptyNight = useIsEmptyNight(night);
+  const isEmptyNight = useIsEmptyNight(night) && !isFiltered && !search;
 
   const header = (
     <>
