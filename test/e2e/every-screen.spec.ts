@@ -113,7 +113,9 @@ for (const role of ROLES) {
     await visitAll(
       page,
       tour,
-      memberScreens.filter(entry => mayOpen(role, entry)),
+      memberScreens.filter(
+        entry => mayOpen(role, entry) && addressOf(entry.path, venue),
+      ),
       venue,
     );
   });

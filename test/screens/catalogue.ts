@@ -47,6 +47,8 @@ export const memberScreens = [
     path: 'events/tickets/:ticket',
     states: {refund: press('Refund')},
   },
+  {screen: 'TicketSales', path: 'events/:draft'},
+  {screen: 'TicketSales', path: 'events/:cancelled'},
   {screen: 'TicketImport', path: 'events/:event/import'},
   {screen: 'Guests', path: 'guests'},
   {screen: 'GuestEditor', path: 'guests/party'},
@@ -76,6 +78,7 @@ export const memberScreens = [
   {screen: 'More', path: 'more'},
   {screen: 'Sales', path: 'sales', states: {filters: press('Filters')}},
   {screen: 'Sale', path: 'sales/:sale', states: {refund: press('Refund')}},
+  {screen: 'Sale', path: 'sales/:unrefunded'},
   {screen: 'CloseOut', path: 'close-out'},
   {
     screen: 'CashDrawer',

@@ -1,5 +1,5 @@
 import {scanResult, searchDoor, typeCode} from '../e2e/steps/door';
-import {text} from '../e2e/support/actions';
+import {button, text} from '../e2e/support/actions';
 import {inTurn, openRow, press} from './moves';
 
 const scan = codeOf => async (page, venue) => {
@@ -51,6 +51,9 @@ export const doorScreens = [
     states: {
       charge: openCharge,
       'walk-up': press('Walk-up ticket'),
+      declined: inTurn(openCharge, press('Card'), page =>
+        button(page, 'Take cash instead').waitFor(),
+      ),
       paid: inTurn(openCharge, press('Cash')),
       offline: countOffline,
       'offline-sheet': inTurn(countOffline, press(/^Offline – /)),

@@ -8,6 +8,7 @@ import {startTestServer} from '../support/testServer';
 import {friday} from '../support/times';
 import {photographPage, sittingsOf, startSitting} from './photograph';
 import {publicPages} from './publicPages';
+import {troubledPayments} from './troubledPayments';
 import {extremeVenue, newVenue, sampleVenue} from './venues';
 
 // npm run screens -- [pattern for names such as sample/door-ga] [--width 360]...
@@ -76,7 +77,10 @@ const photographAt = async (width, sittings, browser, baseURL) => {
 
 const executablePath = findChromium();
 buildApp();
-const server = await startTestServer({appFolder: APP_FOLDER});
+const server = await startTestServer({
+  appFolder: APP_FOLDER,
+  payments: troubledPayments(),
+});
 const camera = createCamera();
 const browser = await chromium.launch({
   executablePath,

@@ -4,6 +4,7 @@ import {addEvent} from '../support/rows';
 import {friday} from '../support/times';
 import {openVenue} from '../support/venue';
 import {inTurn, press, type} from './moves';
+import {UNPAID_CENTS} from './troubledPayments';
 
 const BUYER = {name: 'Ana Díaz', email: 'ana@example.com'};
 
@@ -71,6 +72,7 @@ export const publicPages = async server => {
   const declined = await buy(
     await event({priceCents: payments.behaviour.declinedAmountCents}),
   );
+  const held = await buy(await event({priceCents: UNPAID_CENTS}));
   const cancelled = await event();
   await mailAfter(buy(cancelled), BUYER.email);
   const cancellation = await mailAfter(
@@ -93,6 +95,7 @@ export const publicPages = async server => {
     'buyer-cancelled': {url: `/e/${cancelled.id}`},
     'buyer-unknown': {url: `/e/${randomUUID()}`},
     'buyer-order': {url: tickets.link},
+    'buyer-order-held': {url: held.url},
     'buyer-order-declined': {url: declined.url},
     'buyer-order-cancelled': {url: cancellation.link},
     'password-sign-up': {url: signUp.link},

@@ -3,7 +3,7 @@ import {range} from 'es-toolkit';
 import {SAMPLE_PASSWORD} from '../../dev/sample/people';
 import {seedSampleClub} from '../../dev/sample/seedSampleClub';
 import {membersOf} from '../../server/src/staff/members';
-import {connectGateway} from '../support/checkout';
+import {buyTickets, connectGateway} from '../support/checkout';
 import {admit, arrive, cashCover, send} from '../support/operations';
 import {
   addCover,
@@ -22,7 +22,9 @@ const describeVenue = async ({db}, venue, password) => {
     db.selectFrom(table).selectAll().where('venueId', '=', venue.id);
   const tonight = table => all(table).where('night', '=', FRIDAY);
   const members = await membersOf(db, venue.id).execute();
-  const event = await tonight('events').executeTakeFirst();
+  const event = await tonight('events')
+    .where('status', '=', 'on_sale')
+    .executeTakeFirst();
   const tickets = event
     ? await all('tickets').where('eventId', '=', event.id).execute()
     : [];
@@ -56,6 +58,15 @@ const describeVenue = async ({db}, venue, password) => {
       ticket: ticket && {id: ticket.id, name: ticket.buyerName},
       customer: await all('customers')
         .orderBy('spendCents', 'desc')
+        .executeTakeFirst(),
+      draft: await all('events')
+        .where('status', '=', 'draft')
+        .executeTakeFirst(),
+      cancelled: await all('events')
+        .where('status', '=', 'cancelled')
+        .executeTakeFirst(),
+      unrefunded: await all('sales')
+        .where('refundStatus', 'is not', null)
         .executeTakeFirst(),
       cashier: memberAs('door'),
       promoter: memberAs('promoter'),
@@ -133,5 +144,10 @@ export const extremeVenue = async server => {
     arrive(entry, 125),
     cashCover(1, 0, 123_456_789),
   );
+  await addEvent(club, {name: long('A Draft for'), status: 'draft'});
+  const calledOff = await addEvent(club, {name: long('No Show by')});
+  await buyTickets(server, calledOff, {quantity: 2});
+  await club.owner.post(`/events/${calledOff.id}/cancel`);
+  await club.owner.post(`/events/${calledOff.id}/refunds`);
   return describeVenue(server, club.venue, PASSWORD);
 };

@@ -6,13 +6,14 @@ import QRCode from 'qrcode';
 
 const SIDE = 640;
 const WHITE = 255;
+const DARK = 40;
 const HEADER = Buffer.from(
   `YUV4MPEG2 W${SIDE} H${SIDE} F10:1 Ip A1:1 C420jpeg\nFRAME\n`,
 );
 const NO_COLOUR = Buffer.alloc((SIDE * SIDE) / 2, 128);
 
 const frameOf = ({width = 0, height = 0, data = []}) => {
-  const brightness = Buffer.alloc(SIDE * SIDE, WHITE);
+  const brightness = Buffer.alloc(SIDE * SIDE, width ? WHITE : DARK);
   const corner = ((SIDE - height) >> 1) * SIDE + ((SIDE - width) >> 1);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
