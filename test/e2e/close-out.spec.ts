@@ -6,6 +6,7 @@ import {downloadCsv, openReports} from './steps/reports';
 import {
   answer,
   button,
+  choose,
   expectAccessible,
   fillIn,
   group,
@@ -109,7 +110,7 @@ test('a manager closes the night, and a phone syncs late', async ({
     const signature = text(page, 'Test Owner signed off Dana’s drawer');
     await expect(signature).toContainText('$30.00 short');
     await expect(text(page, 'now men $30.00, women $10.00')).toBeVisible();
-    await page.getByRole('radio', {name: 'Refunds'}).click();
+    await choose(page, 'Show', 'Refunds');
     await expect(signature).toBeHidden();
     await expect(text(page, 'Test Owner refunded $40.00.')).toBeVisible();
   });

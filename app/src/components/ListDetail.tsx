@@ -41,7 +41,7 @@ const useStyles = themedStyles(palette => ({
   onlyList: {flex: 1},
   list: {
     width: '35%',
-    minWidth: 320,
+    minWidth: 344,
     borderRightWidth: 1,
     borderRightColor: palette.line,
   },

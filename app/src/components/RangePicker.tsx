@@ -40,7 +40,7 @@ export const RangePicker = ({range, onChange}: Props) => {
     <>
       <Touchable
         aria-label={t('common.labelled', {
-          label: t('reports.range.title'),
+          label: t('common.range.title'),
           value: dates,
         })}
         aria-expanded={open}
@@ -49,7 +49,7 @@ export const RangePicker = ({range, onChange}: Props) => {
         <CalendarRange size={18} color={accentText} />
         <View style={styles.words}>
           <Text variant="strong">
-            {chosen ? t(`reports.range.presets.${chosen}`) : dates}
+            {chosen ? t(`common.range.presets.${chosen}`) : dates}
           </Text>
           {chosen && (
             <Text variant="caption" tone="secondary">
@@ -88,17 +88,17 @@ const RangeSheet = ({
     const issue = typed.error?.issues.find(({path}) => path[0] === field);
     if (!issue) return undefined;
     return t(
-      issue.message === 'date' ? 'validation.date' : 'reports.range.backwards',
+      issue.message === 'date' ? 'validation.date' : 'common.range.backwards',
     );
   };
 
   return (
     <Sheet
-      title={t('reports.range.title')}
+      title={t('common.range.title')}
       onClose={onClose}
       footer={
         <Button
-          label={t('reports.range.apply')}
+          label={t('common.range.apply')}
           disabled={!typed.success}
           onPress={() => typed.success && onChange(typed.data)}
         />
@@ -107,7 +107,7 @@ const RangeSheet = ({
         wrap
         gap={8}
         role="radiogroup"
-        aria-label={t('reports.range.quick')}>
+        aria-label={t('common.range.quick')}>
         {RANGE_PRESETS.map(preset => (
           <Touchable
             key={preset}
@@ -118,7 +118,7 @@ const RangeSheet = ({
             <Text
               variant="label"
               tone={preset === chosen ? 'onAccent' : 'primary'}>
-              {t(`reports.range.presets.${preset}`)}
+              {t(`common.range.presets.${preset}`)}
             </Text>
           </Touchable>
         ))}
@@ -126,14 +126,14 @@ const RangeSheet = ({
       <Columns minWidth={150} max={2} gap={12}>
         <DateTimeBox
           mode="date"
-          label={t('reports.range.from')}
+          label={t('common.range.from')}
           value={from}
           error={errorAt('from')}
           onChange={setFrom}
         />
         <DateTimeBox
           mode="date"
-          label={t('reports.range.to')}
+          label={t('common.range.to')}
           value={to}
           error={errorAt('to')}
           onChange={setTo}

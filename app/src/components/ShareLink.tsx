@@ -31,14 +31,14 @@ export const ShareLink = ({title, url}: Props) => {
         </Text>
       </View>
       {share && (
-        <Button icon={Share} label={t('events.link.share')} onPress={share} />
+        <Button icon={Share} label={t('common.link.share')} onPress={share} />
       )}
       <Inline>
         <Button
           icon={Copy}
           variant={share ? 'outlined' : 'main'}
           size="small"
-          label={t('events.link.copy')}
+          label={t('common.link.copy')}
           onPress={copy}
           style={styles.half}
         />
@@ -46,7 +46,7 @@ export const ShareLink = ({title, url}: Props) => {
           icon={QrCode}
           variant="outlined"
           size="small"
-          label={t('events.link.showCode')}
+          label={t('common.link.showCode')}
           onPress={() => setShowsCode(true)}
           style={styles.half}
         />
@@ -54,9 +54,9 @@ export const ShareLink = ({title, url}: Props) => {
       {showsCode && (
         <Dialog
           title={title}
-          subtitle={t('events.link.scanHint')}
+          subtitle={t('common.link.scanHint')}
           onClose={() => setShowsCode(false)}>
-          <QrPicture value={url} label={t('events.link.code')} size={224} />
+          <QrPicture value={url} label={t('common.link.code')} size={224} />
         </Dialog>
       )}
     </Stack>

@@ -8,5 +8,5 @@ export const useRangeText = ({from, to}: NightRange) => {
   const {date} = useFormat();
   return from === to
     ? date(from)
-    : t('reports.range.span', {from: date(from), to: date(to)});
+    : t('common.range.span', {from: date(from), to: date(to)});
 };

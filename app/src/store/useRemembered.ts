@@ -1,8 +1,8 @@
 import {noop} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
 import type {z} from 'zod';
-import {storedValue} from '../../../db/storage';
-import {useVenue} from '../../../store/hooks';
+import {storedValue} from '../db/storage';
+import {useVenue} from './hooks';
 
 /** State that this device keeps for the venue. Losing it loses no work. */
 export const useRemembered = <Value>(

@@ -32,7 +32,12 @@ export const TextBox = ({
       aria-invalid={Boolean(error)}
       readOnly={disabled}
       {...input}
-      style={[styles.input, input.multiline && styles.multiline, style]}
+      style={[
+        styles.input,
+        Boolean(unit) && styles.beforeUnit,
+        input.multiline && styles.multiline,
+        style,
+      ]}
     />
     {unit ? (
       <Text variant="label" tone="secondary" style={styles.unit}>
@@ -46,5 +51,6 @@ export const TextBox = ({
 const styles = StyleSheet.create({
   input: {paddingHorizontal: 16, borderRadius: radius.tile},
   multiline: {minHeight: 96, paddingVertical: 12, textAlignVertical: 'top'},
-  unit: {paddingRight: 16},
+  beforeUnit: {paddingRight: 4},
+  unit: {paddingRight: 12},
 });

@@ -1,6 +1,5 @@
 export const accounts = {
   tagline: 'Tickets, door, guest list and tables',
-  email: 'E-mail',
   password: 'Password',
   yourName: 'Your name',
   sendLink: 'Send me a link',

@@ -1,7 +1,6 @@
 export const activity = {
   title: 'Activity log',
   hint: 'Who did what, and when',
-  filter: 'Show',
   groups: {
     refunds: 'Refunds',
     comps: 'Comps',

@@ -64,7 +64,6 @@ export const closeOut = {
     action: 'Count and sign off',
     counted: 'Cash counted',
     countedHint: 'Everything in the drawer, with the float.',
-    note: 'Note',
     changed:
       'While you were counting, the expected cash changed from {{from}} to {{to}}.',
     confirm: 'Sign off {{result}}?',
@@ -90,9 +89,6 @@ export const closeOut = {
     showAll: 'Show all {{count}}',
   },
   print: {
-    action: 'Print',
-    night: 'Night',
-    cashier: 'Cashier',
     unsigned: 'Not signed off',
   },
 };

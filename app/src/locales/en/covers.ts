@@ -1,3 +1,5 @@
+import {terms} from './terms';
+
 export const covers = {
   title: 'Cover schedules',
   hint: 'Prices by night and hour',
@@ -5,7 +7,6 @@ export const covers = {
   edit: 'Edit cover',
   saved: 'Cover saved',
   empty: {
-    title: 'No cover set',
     message:
       'Set prices by night and hour, and every door charges the right cover by itself.',
   },
@@ -14,14 +15,7 @@ export const covers = {
   noCover: 'No cover set',
   allNight: 'All night',
   everyNight: 'Every night',
-  hours: '{{fromTime}}–{{toTime}}',
-  men: 'Men',
-  women: 'Women',
-  audiences: {
-    both: 'Everyone',
-    ga: 'General admission',
-    guest_list: 'Guest list',
-  },
+  audiences: {...terms.entrances, both: 'Everyone'},
   sections: {
     weekly: {
       title: 'Every week',
@@ -39,7 +33,6 @@ export const covers = {
     dated: 'One night',
     nights: 'Nights',
     nightsHint: 'Friday night runs until {{cutoff}} on Saturday.',
-    night: 'Night',
     nightHint: 'The weekly covers don’t apply on this night.',
     from: 'From',
     until: 'Until',

@@ -2,7 +2,6 @@ export const events = {
   title: 'Events',
   create: 'Create an event',
   search: 'Search events',
-  show: 'Events to show',
   groups: {upcoming: 'Upcoming', past: 'Past', draft: 'Drafts'},
   empty: {
     upcoming: {
@@ -22,7 +21,6 @@ export const events = {
     title: 'Ticket sales show here',
     message: 'Each event has its checkout link, figures and buyers.',
   },
-  hours: '{{start}}–{{end}}',
   soldOf: '{{sold}} of {{quantity}} sold',
   saleStates: {
     draft: 'Draft',
@@ -54,7 +52,6 @@ export const events = {
     typeName: 'Ticket name',
     firstType: 'General admission',
     price: 'Price',
-    quantity: 'Quantity',
     addType: 'Add a ticket type',
     removeType: 'Remove ticket type {{number}}',
     hasWindow: 'Set a sale window',
@@ -66,13 +63,10 @@ export const events = {
   },
   sales: {
     title: 'Ticket sales',
-    show: 'What to show',
     overview: 'Overview',
     buyers: 'Buyers',
     sold: 'Sold',
     of: 'of {{total}}',
-    comps_one: '{{count, number}} comp',
-    comps_other: '{{count, number}} comps',
     remaining: 'Remaining',
     held: '{{number}} in checkout',
     scanned: 'Scanned',
@@ -89,11 +83,6 @@ export const events = {
   link: {
     title: 'Checkout link',
     hint: 'Anyone with this link can buy tickets.',
-    share: 'Share',
-    copy: 'Copy link',
-    showCode: 'QR code',
-    code: 'QR code of the link',
-    scanHint: 'Point a phone’s camera here to open the link.',
   },
   noGateway: {
     title: 'Paid tickets can’t be sold online',

@@ -1,7 +1,6 @@
 export const flags = {
   title: 'Flags',
   hint: 'Door conflicts to review',
-  filter: 'Show',
   statuses: {open: 'Open', handled: 'Handled'},
   allNights: 'Show all nights',
   empty: {

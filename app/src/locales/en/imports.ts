@@ -1,3 +1,5 @@
+import {terms} from './terms';
+
 export const imports = {
   guests: {
     title: 'Import a list',
@@ -11,8 +13,6 @@ export const imports = {
     done_one: '{{count}} party imported',
     done_other: '{{count, number}} parties imported',
     known: 'Already listed',
-    people_one: '{{count}} person',
-    people_other: '{{count, number}} people',
     options: 'Options',
     noPromoter: 'No promoter',
     someComp: 'Comps as listed',
@@ -88,21 +88,16 @@ export const imports = {
     apply: 'Use these columns',
   },
   fields: {
-    name: 'Name',
+    ...terms.fields,
     lastName: 'Last name',
-    phone: 'Phone',
-    email: 'E-mail',
-    partySize: 'Party size',
     plusOnes: 'Plus-ones',
     comp: 'Comp',
-    note: 'Note',
     code: 'Barcode',
     typeName: 'Ticket type',
     status: 'Status',
     refunded: 'Refunded (yes or no)',
   },
   filters: {
-    label: 'Show',
     all: 'All',
     duplicates: 'Duplicates',
     problems: 'Problems',

@@ -23,6 +23,7 @@ import {sales} from './sales';
 import {settings} from './settings';
 import {staff} from './staff';
 import {tables} from './tables';
+import {terms} from './terms';
 import {tickets} from './tickets';
 import {validation} from './validation';
 
@@ -52,6 +53,7 @@ const areas = {
   settings,
   staff,
   tables,
+  terms,
   tickets,
 };
 

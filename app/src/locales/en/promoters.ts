@@ -1,6 +1,5 @@
 export const promoters = {
   title: 'Promoters',
-  one: 'Promoter',
   hint: 'Lists, links and payouts',
   ownTitle: 'Earnings and links',
   ownHint: 'Payout, terms and ticket links',

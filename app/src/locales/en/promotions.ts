@@ -28,13 +28,11 @@ export const promotions = {
     freeHeads_one: '1 free head',
     freeHeads_other: '{{count}} free heads',
   },
-  nights: '{{from}} – {{to}}',
   uses_one: '{{uses}} use',
   uses_other: '{{uses}} uses',
   usesOf_one: '{{uses}} of {{max}} use',
   usesOf_other: '{{uses}} of {{max}} uses',
   form: {
-    name: 'Name',
     nameHint: 'Door staff pick it by this name, and receipts show it.',
     kind: 'Discount',
     percent: 'Percent',

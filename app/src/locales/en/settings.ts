@@ -9,7 +9,6 @@ export const settings = {
     hint: 'Name, time zone, capacity',
     capacity: 'Capacity',
     capacityHint: 'With a capacity, the door also counts who is inside.',
-    people: 'people',
     saved: 'Venue saved',
   },
   account: {title: 'Your account', hint: 'Name and password'},

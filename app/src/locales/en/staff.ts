@@ -12,7 +12,7 @@ export const staff = {
     message:
       'Invite your door staff, hosts and servers. Each sees only their own part of the night.',
   },
-  fields: {name: 'Name', email: 'E-mail', role: 'Role'},
+  fields: {role: 'Role'},
   roles: {
     owner: 'Everything, including the venue and its managers.',
     manager: 'Set-up, events, refunds, reports, the door and staff.',

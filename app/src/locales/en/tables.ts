@@ -19,7 +19,6 @@ export const tables = {
     lastLabelExample: 'T24',
     runHint: 'Fill in both to add a run, such as T1 up to T24.',
     capacity: 'Capacity',
-    people: 'people',
     section: 'Section',
     sectionExample: 'Main floor, Terrace',
   },

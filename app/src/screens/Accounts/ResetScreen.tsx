@@ -38,7 +38,7 @@ export const ResetScreen = () => {
         form={form}
         name="email"
         kind="email"
-        label={t('accounts.email')}
+        label={t('terms.fields.email')}
       />
       <SubmitButton form={form} label={t('accounts.sendLink')} />
       <ReturnToSignIn />

@@ -36,7 +36,7 @@ export const SignInScreen = () => {
         form={form}
         name="email"
         kind="email"
-        label={t('accounts.email')}
+        label={t('terms.fields.email')}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -47,7 +47,7 @@ export const SignUpScreen = () => {
         form={form}
         name="email"
         kind="email"
-        label={t('accounts.email')}
+        label={t('terms.fields.email')}
       />
       <SubmitButton form={form} label={t('accounts.sendLink')} />
       <ReturnToSignIn />

@@ -6,9 +6,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useActivityInfiniteQuery} from '../../api/activity';
 import {EmptyState} from '../../components/EmptyState';
+import {SelectBox} from '../../components/form/SelectBox';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
+import {useLayout} from '../../utils/useLayout';
 import {ActivityRow} from './ActivityRow';
 
 export const ActivityScreen = () => {
@@ -16,13 +18,17 @@ export const ActivityScreen = () => {
   const [group, setGroup] = useState<ActivityGroup>();
   const query = useActivityInfiniteQuery({query: {group}});
 
+  // A phone would hide half of the segments.
+  const Filter = useLayout().split ? Segments : SelectBox;
+
   return (
     <Screen
       title={t('activity.title')}
+      width="wide"
       scroll={false}
       toolbar={
-        <Segments
-          label={t('activity.filter')}
+        <Filter
+          label={t('common.show')}
           options={[
             {value: undefined, label: t('common.all')},
             ...activityGroup.options.map(value => ({

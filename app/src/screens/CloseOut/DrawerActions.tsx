@@ -28,7 +28,7 @@ export const DrawerActions = ({drawer}: Props) => {
       <Button
         variant="outlined"
         icon={Printer}
-        label={t('closeOut.print.action')}
+        label={t('common.print')}
         busy={printing}
         onPress={() => print(drawerReceipt(drawer, venue, now))}
         style={!canSign && styles.fill}

@@ -99,7 +99,7 @@ export const SignOffSheet = ({drawer, onClose}: Props) => {
         name="note"
         kind="note"
         optional
-        label={t('closeOut.sign.note')}
+        label={t('terms.fields.note')}
       />
       <Text variant="small" tone="secondary">
         {t('closeOut.sign.final')}

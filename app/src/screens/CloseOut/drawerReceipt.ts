@@ -59,10 +59,10 @@ export const drawerReceipt = (
     {kind: 'rule'},
     {
       kind: 'row',
-      label: t('closeOut.print.night'),
+      label: t('terms.fields.night'),
       value: format.date(drawer.night),
     },
-    {kind: 'row', label: t('closeOut.print.cashier'), value: drawer.memberName},
+    {kind: 'row', label: t('terms.fields.cashier'), value: drawer.memberName},
     {kind: 'text', text: lastSyncWords(drawer, format)},
     {kind: 'rule'},
     ...figureLines(drawer).map(({label, cents}) => amount(label, cents)),

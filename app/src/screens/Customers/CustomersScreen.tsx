@@ -28,12 +28,12 @@ export const CustomersScreen = () => {
       header={
         <>
           <SearchField
-            label={t('customers.search')}
+            label={t('common.searchPeople')}
             value={typed}
             onChange={setTyped}
           />
           <Segments
-            label={t('customers.filter')}
+            label={t('common.show')}
             options={[
               {value: undefined, label: t('common.all')},
               {value: 'vip', label: t('customers.marks.vip')},

@@ -38,7 +38,7 @@ const Row = ({item}: Props) => {
     partySize: size,
     arrivedCount: arrived,
   } = item;
-  const kind = t(`customers.history.${source}`);
+  const kind = t(`terms.parties.${source}`);
   const party =
     arrived > 0
       ? t('customers.history.came', {arrived, size})

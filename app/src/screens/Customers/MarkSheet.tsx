@@ -72,7 +72,7 @@ export const MarkSheet = ({
       <TextField
         form={form}
         name="reason"
-        label={t('customers.marks.reason')}
+        label={t('terms.fields.reason')}
         hint={t('customers.marks.reasonHint')}
       />
       <DateTimeField

@@ -31,13 +31,13 @@ export const Crowd = ({figures}: {figures: Dashboard}) => {
   const level = capacity ? crowdLevel(crowd, capacity) : 'open';
   const warning = level !== 'open' && {
     tone: WARNING_TONES[level],
-    label: t(`dashboard.crowd.${level}`),
+    label: t(`terms.crowd.${level}`),
   };
   const label = t(isOver ? 'dashboard.crowd.peak' : 'dashboard.crowd.inside');
   const value = format.count(crowd);
   const room =
     capacity !== null &&
-    t('dashboard.crowd.ofCapacity', {capacity: format.count(capacity)});
+    t('terms.crowd.ofCapacity', {capacity: format.count(capacity)});
 
   return (
     <Inline gap={20}>

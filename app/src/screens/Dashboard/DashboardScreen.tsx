@@ -46,8 +46,8 @@ export const DashboardScreen = () => {
       <QueryView query={query}>
         {figures => (
           <Stack>
-            <NightHero figures={figures} />
             <SetupGuide key={venue.id} done={figures.setup} />
+            <NightHero figures={figures} />
             <EntranceTiles figures={figures} />
             <Columns max={2}>
               <RevenueCard figures={figures} />

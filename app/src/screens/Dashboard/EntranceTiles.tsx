@@ -43,11 +43,11 @@ export const EntranceTiles = ({figures}: {figures: Dashboard}) => {
       </Tile>
       <Tile
         icon={ClipboardList}
-        label={t('reports.parts.guest_list')}
+        label={t('terms.entrances.guest_list')}
         value={format.count(guestList.people)}
         detail={joinDetails(
-          t('dashboard.tiles.arrived', {count: guestList.arrived}),
-          t('dashboard.tiles.parties', {count: guestList.parties}),
+          t('terms.counts.arrived', {count: guestList.arrived}),
+          t('terms.counts.parties', {count: guestList.parties}),
         )}
         onPress={() => go.to('Guests', {night})}>
         <SplitBar
@@ -57,7 +57,7 @@ export const EntranceTiles = ({figures}: {figures: Dashboard}) => {
       </Tile>
       <Tile
         icon={Armchair}
-        label={t('reports.parts.reservation')}
+        label={t('terms.entrances.reservation')}
         value={format.count(reservations.count)}
         detail={joinDetails(
           t('dashboard.tiles.seated', {count: reservations.seated}),
@@ -73,7 +73,7 @@ export const EntranceTiles = ({figures}: {figures: Dashboard}) => {
       </Tile>
       <Tile
         icon={Users}
-        label={t('reports.parts.ga')}
+        label={t('terms.entrances.ga')}
         value={format.count(ga.men + ga.women)}
         detail={joinDetails(
           t('dashboard.tiles.men', {count: ga.men}),

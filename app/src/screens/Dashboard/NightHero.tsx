@@ -73,7 +73,7 @@ const Billing = ({figures: {night, events}}: Props) => {
         <Text variant="small" figures>
           {joinDetails(
             event
-              ? t('reports.range.span', {
+              ? t('common.hours', {
                   from: format.time(event.startsAt),
                   to: format.time(event.endsAt),
                 })
@@ -111,7 +111,7 @@ const useMainAction = ({night, events: [event]}: Dashboard): ButtonProps => {
   if (night < tonight) {
     return {
       icon: Wallet,
-      label: t('dashboard.hero.closeOut'),
+      label: t('closeOut.title'),
       onPress: () => go.to('CloseOut', {night}),
     };
   }
@@ -123,7 +123,7 @@ const useMainAction = ({night, events: [event]}: Dashboard): ButtonProps => {
       }
     : {
         icon: CalendarPlus,
-        label: t('dashboard.hero.planEvent'),
+        label: t('events.create'),
         onPress: () => go.to('EventEditor'),
       };
 };

@@ -6,7 +6,6 @@ import {
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
@@ -14,12 +13,10 @@ import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useAction} from '../../components/useAction';
 import {themedStyles, usePalette} from '../../constants/palette';
 import {radius} from '../../constants/theme';
-import {storedValue} from '../../db/storage';
 import {useGo} from '../../navigation/useGo';
-import {useVenue} from '../../store/hooks';
+import {useRemembered} from '../../store/useRemembered';
 import {useLayout} from '../../utils/useLayout';
 
 const STEPS = setupStep.options;
@@ -32,28 +29,21 @@ const SCREENS = {
   event: 'EventEditor',
 } as const;
 
-const savedHidden = (venueId: string) =>
-  storedValue(`setupGuideHidden/${venueId}`, 1, z.boolean());
+const flag = z.boolean();
 
 /** Leads a new venue through its set-up, until that is done or the guide is hidden. */
 export const SetupGuide = ({done}: {done: Dashboard['setup']}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {split} = useLayout();
-  const {id} = useVenue();
-  const [wanted, setWanted] = useState(false);
-  useEffect(() => {
-    savedHidden(id)
-      .read()
-      .then(hidden => setWanted(!hidden));
-  }, [id]);
-  const hide = useAction(() => {
-    setWanted(false);
-    return savedHidden(id).write(true);
-  });
+  const [isHidden, setHidden, isRead] = useRemembered(
+    'setupGuideHidden',
+    flag,
+    false,
+  );
 
   const next = STEPS.find(step => !done[step]);
-  if (!wanted || !next) return null;
+  if (!isRead || isHidden || !next) return null;
 
   return (
     <Card
@@ -68,7 +58,7 @@ export const SetupGuide = ({done}: {done: Dashboard['setup']}) => {
           icon={X}
           variant="quiet"
           label={t('dashboard.setup.hide')}
-          onPress={hide.run}
+          onPress={() => setHidden(true)}
         />
       }>
       <View style={[styles.steps, split && styles.across]}>

@@ -49,7 +49,7 @@ export const EventsScreen = () => {
         />
         {!search && (
           <Segments
-            label={t('events.show')}
+            label={t('common.show')}
             options={eventGroup.options.map(value => ({
               value,
               label: t(`events.groups.${value}`),

@@ -46,9 +46,9 @@ export const Poster = ({event, banner}: Props) => {
         <Text variant="small" figures style={styles.light}>
           {joinDetails(
             isThisYear ? format.night(night) : format.date(night),
-            t('events.hours', {
-              start: format.time(event.startsAt),
-              end: (isLong ? format.dateTime : format.time)(event.endsAt),
+            t('common.hours', {
+              from: format.time(event.startsAt),
+              to: (isLong ? format.dateTime : format.time)(event.endsAt),
             }),
           )}
         </Text>

@@ -33,7 +33,7 @@ export const FlagsScreen = ({route}: RouteProps<'Flags'>) => {
       toolbar={
         <>
           <Segments
-            label={t('flags.filter')}
+            label={t('common.show')}
             options={STATUSES.map(value => ({
               value,
               label: t(`flags.statuses.${value}`),

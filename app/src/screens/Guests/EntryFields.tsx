@@ -31,13 +31,13 @@ export const EntryFields = ({form, entry, onDone}: Props) => {
           form={form}
           name="name"
           kind="name"
-          label={t('guests.fields.name')}
+          label={t('terms.fields.name')}
         />
         <TextField
           form={form}
           name="phone"
           kind="phone"
-          label={t('guests.fields.phone')}
+          label={t('terms.fields.phone')}
           optional
         />
       </Columns>
@@ -52,7 +52,7 @@ export const EntryFields = ({form, entry, onDone}: Props) => {
         <NumberField
           form={form}
           name="partySize"
-          label={t('guests.fields.partySize')}
+          label={t('terms.fields.partySize')}
           hint={
             entry?.arrivedCount
               ? t('guests.fields.arrivedHint', {count: entry.arrivedCount})
@@ -64,7 +64,7 @@ export const EntryFields = ({form, entry, onDone}: Props) => {
             form={form}
             name="night"
             mode="date"
-            label={t('guests.fields.night')}
+            label={t('terms.fields.night')}
           />
         )}
       </Columns>
@@ -100,7 +100,7 @@ export const EntryFields = ({form, entry, onDone}: Props) => {
         form={form}
         name="note"
         kind="note"
-        label={t('guests.fields.note')}
+        label={t('terms.fields.note')}
         optional
       />
       {entry && (entry.allTime || entry.arrivedCount === 0) && (

@@ -93,12 +93,12 @@ export const EntryList = ({
           {!isBlank && (
             <>
               <SearchField
-                label={t('guests.search')}
+                label={t('common.searchPeople')}
                 value={search}
                 onChange={setSearch}
               />
               <Segments
-                label={t('guests.filters.label')}
+                label={t('common.show')}
                 options={LIST_FILTERS.filter(
                   value => isVenueStaff || value !== 'allTime',
                 ).map(value => ({

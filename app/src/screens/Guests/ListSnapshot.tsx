@@ -22,9 +22,8 @@ export const ListSnapshot = ({night}: {night: string}) => {
         detail={
           totals &&
           joinDetails(
-            t('guests.snapshot.parties', {count: totals.parties}),
-            totals.comps > 0 &&
-              t('guests.snapshot.comps', {count: totals.comps}),
+            t('terms.counts.parties', {count: totals.parties}),
+            totals.comps > 0 && t('terms.counts.comps', {count: totals.comps}),
           )
         }
       />

@@ -53,8 +53,8 @@ export const GuestImportScreen = () => {
       subtitle={format.night(night)}
       chosen={chosen}
       chosenDetail={joinDetails(
-        t('imports.guests.people', {count: people}),
-        heads.comps > 0 && t('guests.snapshot.comps', {count: heads.comps}),
+        t('terms.counts.people', {count: people}),
+        heads.comps > 0 && t('terms.counts.comps', {count: heads.comps}),
       )}
       obstacle={
         allowance &&
@@ -70,7 +70,7 @@ export const GuestImportScreen = () => {
       }
       lookOf={row => ({
         detail: joinDetails(
-          t('imports.guests.people', {count: row.partySize}),
+          t('terms.counts.people', {count: row.partySize}),
           row.phone && format.phone(row.phone),
           row.note,
         ),

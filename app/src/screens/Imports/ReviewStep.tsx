@@ -102,7 +102,7 @@ export const ReviewStep = <Row extends CheckedRow>({
             )}
             {filters.length > 1 && (
               <Segments
-                label={t('imports.filters.label')}
+                label={t('common.show')}
                 options={filters.map(value => ({
                   value,
                   label: t(`imports.filters.${value}`),

@@ -11,8 +11,8 @@ export const CoverPrices = ({cover}: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
   const prices = [
-    {label: t('covers.men'), cents: cover.priceMenCents},
-    {label: t('covers.women'), cents: cover.priceWomenCents},
+    {label: t('terms.genders.men'), cents: cover.priceMenCents},
+    {label: t('terms.genders.women'), cents: cover.priceWomenCents},
   ];
   return (
     <Inline wrap style={styles.prices}>

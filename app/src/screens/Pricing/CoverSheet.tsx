@@ -80,7 +80,7 @@ export const CoverSheet = ({cover, onClose}: Props) => {
           form={form}
           name="specificDate"
           mode="date"
-          label={t('covers.form.night')}
+          label={t('terms.fields.night')}
           hint={t('covers.form.nightHint')}
         />
       ) : (

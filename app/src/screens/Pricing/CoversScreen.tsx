@@ -30,7 +30,7 @@ export const CoversScreen = () => {
           ) : (
             <EmptyState
               picture="rope"
-              title={t('covers.empty.title')}
+              title={t('covers.noCover')}
               message={t('covers.empty.message')}
               action={add}
             />

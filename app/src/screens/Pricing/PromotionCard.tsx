@@ -7,6 +7,7 @@ import {Chip} from '../../components/Chip';
 import {Inline} from '../../components/Inline';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
+import {useRangeText} from '../../components/useRangeText';
 import {usePalette} from '../../constants/palette';
 import {useFormat} from '../../store/useFormat';
 import {CardButton} from './CardButton';
@@ -28,13 +29,7 @@ export const PromotionCard = ({promotion, tonight, onPress}: Props) => {
   const {secondary} = usePalette();
   const {name, validFrom, validTo, uses, maxUses} = promotion;
   const status = promotionStatus(promotion, tonight);
-  const nights =
-    validFrom === validTo
-      ? format.date(validFrom)
-      : t('promotions.nights', {
-          from: format.date(validFrom),
-          to: format.date(validTo),
-        });
+  const nights = useRangeText({from: validFrom, to: validTo});
   const used = maxUses
     ? t('promotions.usesOf', {
         count: maxUses,

@@ -76,7 +76,7 @@ export const PromotionSheet = ({promotion, onClose}: Props) => {
       <TextField
         form={form}
         name="name"
-        label={t('promotions.form.name')}
+        label={t('terms.fields.name')}
         hint={t('promotions.form.nameHint')}
       />
       <Segments

@@ -27,7 +27,7 @@ export const coverHours = ({
 }: Pick<CoverSchedule, 'fromTime' | 'toTime'>) =>
   fromTime === toTime
     ? t('covers.allNight')
-    : t('covers.hours', {fromTime, toTime});
+    : t('common.hours', {from: fromTime, to: toTime});
 
 /** "50% off", "$5.00 off" or "2 free heads" */
 export const promotionOffer = (

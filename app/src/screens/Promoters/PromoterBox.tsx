@@ -12,7 +12,7 @@ export const PromoterBox = ({value, onChange}: Props) => {
 
   return (
     <SelectBox
-      label={t('guests.fields.promoter')}
+      label={t('common.roles.promoter')}
       optional
       options={[{value: null, label: t('common.none')}, ...promoters]}
       value={value}

@@ -27,7 +27,7 @@ export const PromoterScreen = ({
       title={
         isOwn
           ? t('promoters.ownTitle')
-          : (earnings?.displayName ?? t('promoters.one'))
+          : (earnings?.displayName ?? t('common.roles.promoter'))
       }
       actions={isOwn && <ExportPayoutsButton range={range} />}
       toolbar={<RangePicker range={range} onChange={setRange} />}>

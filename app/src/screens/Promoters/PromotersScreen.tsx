@@ -47,7 +47,7 @@ export const PromotersScreen = () => {
           action={{
             icon: UserPlus,
             label: t('promoters.invite'),
-            onPress: () => go.to('Staff'),
+            onPress: () => go.to('Staff', {invite: 'promoter'}),
           }}
         />
       </Screen>

@@ -22,7 +22,7 @@ export const promotersScreens: AreaScreens<PromotersParams> = {
   Promoter: {
     component: PromoterScreen,
     path: 'promoters/:id',
-    title: 'promoters.one',
+    title: 'common.roles.promoter',
     permission: 'promoters.manage',
   },
   OwnEarnings: {

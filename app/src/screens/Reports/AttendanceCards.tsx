@@ -92,7 +92,7 @@ const PeakCard = ({report}: Props) => {
           </Text>
           <Text variant="caption" tone="secondary">
             {capacity
-              ? t('dashboard.crowd.ofCapacity', {
+              ? t('terms.crowd.ofCapacity', {
                   capacity: format.count(capacity),
                 })
               : t('reports.people')}
@@ -100,11 +100,11 @@ const PeakCard = ({report}: Props) => {
         </Gauge>
         <Stack gap={0} style={styles.facts}>
           <DetailRow
-            label={t('reports.venue.night')}
+            label={t('terms.fields.night')}
             value={format.night(fullest.night)}
           />
           <DetailRow
-            label={t('reports.venue.time')}
+            label={t('terms.fields.time')}
             value={format.time(fullest.peakAt)}
           />
           <DetailRow

@@ -24,7 +24,7 @@ export const EventResult = ({event}: {event: Report['events'][number]}) => {
       title={name}
       detail={joinDetails(
         format.night(event.night),
-        event.status === 'cancelled' && t('reports.events.cancelled'),
+        event.status === 'cancelled' && t('events.saleStates.cancelled'),
       )}
       action={
         <IconButton

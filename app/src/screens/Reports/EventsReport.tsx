@@ -41,7 +41,7 @@ export const EventsReport = ({
         title={t('reports.events.emptyTitle')}
         message={t('reports.events.empty')}
         action={{
-          label: t('dashboard.hero.planEvent'),
+          label: t('events.create'),
           onPress: () => go.to('EventEditor'),
         }}
       />
@@ -80,7 +80,7 @@ export const EventsReport = ({
           title={t('reports.events.overTime')}
           detail={t('reports.events.overTimeNote')}>
           <TimeChart
-            name={t('reports.parts.ticket')}
+            name={t('terms.entrances.ticket')}
             range={{from, to}}
             rows={ticketSales}
             heightOf={day => day.tickets}

@@ -95,7 +95,11 @@ export const FigureTable = ({headings, rows, ranked}: Props) => {
             <Text variant="label" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
-            {onPress && <ChevronRight size={16} color={secondary} />}
+            {onPress && (
+              <View>
+                <ChevronRight size={16} color={secondary} />
+              </View>
+            )}
           </Inline>
           {inColumns && cellsOf(row)}
         </Inline>

@@ -21,7 +21,7 @@ export const RevenueCards = ({report}: {report: Report}) => {
         title={t('reports.venue.byType')}
         detail={t('reports.paidSales', {count: report.totals.sales})}>
         <SharePie
-          label={t('reports.total')}
+          label={t('terms.fields.total')}
           parts={saleKind.options}
           sizeOf={kind => report.revenueByType[kind].revenueCents}
           formatValue={format.money}
@@ -47,7 +47,7 @@ export const RevenueCards = ({report}: {report: Report}) => {
         title={t('reports.venue.byTender')}
         detail={t('reports.venue.terminalNote')}>
         <SharePie
-          label={t('reports.total')}
+          label={t('terms.fields.total')}
           parts={tender.options}
           sizeOf={method => report.revenueByTender[method].revenueCents}
           formatValue={format.money}

@@ -80,7 +80,7 @@ export const StaffReport = ({
           }
           empty={flags.length === 0 && t('reports.staff.noFlags')}>
           <FigureTable
-            headings={[t('reports.total'), t('reports.staff.open')]}
+            headings={[t('terms.fields.total'), t('reports.staff.open')]}
             rows={flags.map(({kind, total, open}) => ({
               key: kind,
               name: t(`flags.kinds.${kind}`),

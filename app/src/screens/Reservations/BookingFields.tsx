@@ -34,14 +34,14 @@ export const BookingFields = ({form, reservation}: Props) => {
           name="name"
           kind="name"
           autoFocus={!reservation}
-          label={t('reservations.fields.name')}
+          label={t('terms.fields.name')}
         />
         <TextField
           form={form}
           name="phone"
           kind="phone"
           optional
-          label={t('reservations.fields.phone')}
+          label={t('terms.fields.phone')}
         />
       </Columns>
       <KnownCustomer
@@ -85,7 +85,7 @@ export const BookingFields = ({form, reservation}: Props) => {
         name="note"
         kind="note"
         optional
-        label={t('reservations.fields.note')}
+        label={t('terms.fields.note')}
       />
     </>
   );

@@ -25,7 +25,7 @@ export const FilterSheet = ({filters, onChange, onClose}: Props) => {
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}>
       <SelectBox
-        label={t('reservations.filters.label')}
+        label={t('common.show')}
         options={reservationFilter.options.map(value => ({
           value,
           label: t(`reservations.filters.${value}`),

@@ -56,13 +56,13 @@ export const ReservationDetail = ({reservation, actions}: Props) => {
         <FloorActions reservation={reservation} />
       </Card>
       {note !== '' && (
-        <Card tinted style={styles.note} title={t('reservations.fields.note')}>
+        <Card tinted style={styles.note} title={t('terms.fields.note')}>
           <Text selectable>{note}</Text>
         </Card>
       )}
       <RowGroup>
         <DetailRow
-          label={t('reservations.fields.time')}
+          label={t('terms.fields.time')}
           value={joinDetails(
             format.night(reservation.night),
             holdText(reservation),

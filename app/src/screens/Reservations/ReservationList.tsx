@@ -56,7 +56,7 @@ export const ReservationList = ({night, selectedId, onOpen, add}: Props) => {
     <>
       {!isEmptyNight && !split && typed === '' && <Snapshot night={night} />}
       <SearchField
-        label={t('reservations.search')}
+        label={t('common.searchPeople')}
         value={typed}
         onChange={setTyped}
         filter={
@@ -65,7 +65,7 @@ export const ReservationList = ({night, selectedId, onOpen, add}: Props) => {
       />
       {!isEmptyNight && (
         <Segments
-          label={t('reservations.filters.label')}
+          label={t('common.show')}
           options={segmentsWith(filters.filter).map(value => ({
             value,
             label: t(`reservations.filters.${value}`),

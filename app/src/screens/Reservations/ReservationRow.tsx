@@ -58,7 +58,7 @@ const Row = ({reservation, night, selected, onOpen}: Props) => {
             )}
             {mark && <MarkChip kind={mark.kind} />}
             {note !== '' && (
-              <Chip icon={StickyNote} label={t('reservations.fields.note')} />
+              <Chip icon={StickyNote} label={t('terms.fields.note')} />
             )}
           </>
         )

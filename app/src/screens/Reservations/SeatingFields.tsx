@@ -65,13 +65,13 @@ export const SeatingFields = ({form, reservation}: Props) => {
           form={form}
           name="night"
           mode="date"
-          label={t('reservations.fields.night')}
+          label={t('terms.fields.night')}
         />
         <DateTimeField
           form={form}
           name="time"
           mode="time"
-          label={t('reservations.fields.time')}
+          label={t('terms.fields.time')}
           hint={
             day && day !== timing.night
               ? t('reservations.editor.afterMidnight', {day: format.night(day)})
@@ -83,8 +83,8 @@ export const SeatingFields = ({form, reservation}: Props) => {
         <NumberField
           form={form}
           name="partySize"
-          label={t('reservations.fields.partySize')}
-          unit={t('reservations.editor.people')}
+          label={t('terms.fields.partySize')}
+          unit={t('terms.peopleUnit')}
         />
         <SelectField
           form={form}

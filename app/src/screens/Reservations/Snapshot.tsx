@@ -35,9 +35,7 @@ export const Snapshot = ({night}: Props) => {
         icon={Users}
         label={t('reservations.snapshot.covers')}
         value={totals ? format.count(totals.covers) : t('common.noFigure')}
-        detail={
-          totals && t('reservations.snapshot.arrived', {count: totals.arrived})
-        }
+        detail={totals && t('terms.counts.arrived', {count: totals.arrived})}
       />
       <Tile
         icon={Wine}

@@ -9,5 +9,5 @@ export const useHoldText = () => {
   return ({time: from, holdMinutes, endsAt}: Reservation) =>
     holdMinutes === null
       ? t('reservations.heldToClose', {from})
-      : t('reservations.held', {from, to: format.time(endsAt)});
+      : t('common.hours', {from, to: format.time(endsAt)});
 };

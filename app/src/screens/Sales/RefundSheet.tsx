@@ -70,7 +70,7 @@ export const RefundSheet = ({sale, send, onClose}: RefundSheetProps) => {
       submitLabel={t('sales.refund.submit', {amount})}
       onClose={onClose}>
       <Notice message={t(`sales.refund.ways.${wayBack}`, {amount})} />
-      <TextField form={form} name="reason" label={t('sales.refund.reason')} />
+      <TextField form={form} name="reason" label={t('terms.fields.reason')} />
       {wayBack === 'cash' && (
         <SelectField
           form={form}

@@ -15,10 +15,10 @@ export const SaleFacts = ({sale}: Props) => {
       t(
         sale.staffConfirmed
           ? 'sales.ownTerminal'
-          : `sales.methods.${sale.method}`,
+          : `terms.methods.${sale.method}`,
       ),
     ],
-    [t('sales.fields.cashier'), sale.memberName],
+    [t('terms.fields.cashier'), sale.memberName],
     [t('sales.fields.guest'), sale.guestName],
     [t('sales.fields.reference'), sale.paymentRef],
   ]);

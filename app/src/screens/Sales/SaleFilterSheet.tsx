@@ -46,7 +46,7 @@ export const SaleFilterSheet = ({filters, onChange, onClose}: Props) => {
           all,
           ...paymentMethod.options.map(value => ({
             value,
-            label: t(`sales.methods.${value}`),
+            label: t(`terms.methods.${value}`),
           })),
         ]}
         value={filters.method}
@@ -66,7 +66,7 @@ export const SaleFilterSheet = ({filters, onChange, onClose}: Props) => {
       />
       {seesAll && (
         <SelectBox
-          label={t('sales.fields.cashier')}
+          label={t('terms.fields.cashier')}
           options={[all, ...cashiers]}
           value={filters.memberId}
           onChange={memberId => onChange({...filters, memberId})}

@@ -29,8 +29,8 @@ export const SaleRow = memo(({sale, selected, onOpen}: Props) => {
         boughtOn === sale.night
           ? format.time(sale.createdAt)
           : format.night(boughtOn),
-        t(`sales.methods.${sale.method}`),
-        sale.guestName ?? t('sales.heads', {count: sale.heads}),
+        t(`terms.methods.${sale.method}`),
+        sale.guestName ?? t('terms.counts.people', {count: sale.heads}),
       )}
       leading={<IconBadge icon={icons[sale.method]} />}
       trailing={

@@ -37,7 +37,7 @@ export const SaleTotal = ({sale}: Props) => {
         <View style={styles.total}>
           <DetailRow
             strong
-            label={t('sales.fields.total')}
+            label={t('terms.fields.total')}
             value={format.money(sale.amountCents)}
           />
         </View>

@@ -2,8 +2,9 @@ import {receiptNumber} from '@ropeline/core/charges';
 import type {SaleQuery} from '@ropeline/core/contract/sales';
 import {orderBy} from 'es-toolkit';
 import {useTonight} from '../../store/clock';
-import {useAppSelector, useCan} from '../../store/hooks';
+import {useCan} from '../../store/hooks';
 import {useBook} from '../../sync/useDoor';
+import {useIsOffline} from '../Door/queue/useIsOffline';
 import {fromCopy} from './shownSale';
 
 /**
@@ -14,9 +15,7 @@ export const useOwnSales = ({night, search = '', ...filters}: SaleQuery) => {
   const book = useBook();
   const tonight = useTonight();
   const seesAll = useCan('sales.all');
-  const online = useAppSelector(
-    ({connection, door}) => connection.online && door.answering,
-  );
+  const online = !useIsOffline();
   if (!book || (online && (seesAll || night !== tonight))) return null;
 
   const sales = book.sales.all().filter(sale => sale.night === night);

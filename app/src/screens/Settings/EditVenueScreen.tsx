@@ -35,7 +35,7 @@ export const EditVenueScreen = () => {
         name="capacity"
         optional
         label={t('settings.venue.capacity')}
-        unit={t('settings.venue.people')}
+        unit={t('terms.peopleUnit')}
         hint={t('settings.venue.capacityHint')}
       />
     </FormScreen>

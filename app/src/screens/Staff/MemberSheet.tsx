@@ -55,7 +55,7 @@ export const MemberSheet = ({member, isLastOwner, onClose}: Props) => {
         form={form}
         name="displayName"
         kind="name"
-        label={t('staff.fields.name')}
+        label={t('terms.fields.name')}
       />
       {isLastOwner ? (
         <Notice message={t('staff.member.lastOwner')} />

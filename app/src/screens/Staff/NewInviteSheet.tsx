@@ -1,4 +1,5 @@
 import {staffRoutes} from '@ropeline/core/contract/staff';
+import type {Role} from '@ropeline/core/permissions';
 import {useTranslation} from 'react-i18next';
 import {useInviteMutation} from '../../api/staff';
 import {FormSheet} from '../../components/form/FormSheet';
@@ -7,14 +8,14 @@ import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {toast} from '../../components/toast';
 import {RoleField} from './RoleField';
 
-type Props = {onClose: () => void};
+type Props = {role: Role; onClose: () => void};
 
-export const NewInviteSheet = ({onClose}: Props) => {
+export const NewInviteSheet = ({role, onClose}: Props) => {
   const {t} = useTranslation();
   const [invite] = useInviteMutation();
   const form = useSchemaForm({
     schema: staffRoutes.invite.body,
-    defaults: {displayName: '', email: '', role: 'door'},
+    defaults: {displayName: '', email: '', role},
     onSubmit: async body => {
       const {email} = await invite({body}).unwrap();
       toast.success(t('staff.invite.sent', {email}));
@@ -33,14 +34,14 @@ export const NewInviteSheet = ({onClose}: Props) => {
         name="displayName"
         kind="name"
         autoFocus
-        label={t('staff.fields.name')}
+        label={t('terms.fields.name')}
       />
       <TextField
         form={form}
         name="email"
         kind="email"
         autoComplete="off"
-        label={t('staff.fields.email')}
+        label={t('terms.fields.email')}
         hint={t('staff.invite.emailHint')}
       />
       <RoleField form={form} name="role" label={t('staff.fields.role')} />

@@ -11,17 +11,19 @@ import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Stack} from '../../components/Stack';
 import {GUTTER} from '../../constants/theme';
+import type {RouteProps} from '../../navigation/screens';
 import {InviteRow} from './InviteRow';
 import {InviteSheet} from './InviteSheet';
 import {MemberRow} from './MemberRow';
 import {MemberSheet} from './MemberSheet';
 import {NewInviteSheet} from './NewInviteSheet';
 
-export const StaffScreen = () => {
+export const StaffScreen = ({route}: RouteProps<'Staff'>) => {
   const {t} = useTranslation();
   const staff = useStaffQuery();
   const {currentData: invites} = useInvitesQuery();
-  const [inviting, setInviting] = useState(false);
+  const wantsPromoter = route.params?.invite === 'promoter';
+  const [inviting, setInviting] = useState(wantsPromoter);
   const [openInvite, setOpenInvite] = useState<Invite>();
   const [openMember, setOpenMember] = useState<StaffMember>();
 
@@ -70,7 +72,12 @@ export const StaffScreen = () => {
           message={t('staff.empty.message')}
         />
       )}
-      {inviting && <NewInviteSheet onClose={() => setInviting(false)} />}
+      {inviting && (
+        <NewInviteSheet
+          role={wantsPromoter ? 'promoter' : 'door'}
+          onClose={() => setInviting(false)}
+        />
+      )}
       {openInvite && (
         <InviteSheet
           invite={openInvite}

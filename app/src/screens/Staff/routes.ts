@@ -2,7 +2,7 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import type {AreaScreens} from '../../navigation/declarations';
 import {StaffScreen} from './StaffScreen';
 
-export type StaffParams = {Staff: undefined};
+export type StaffParams = {Staff: {invite: 'promoter'} | undefined};
 
 export const staffScreens: AreaScreens<StaffParams> = {
   Staff: {

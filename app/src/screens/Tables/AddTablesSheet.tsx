@@ -56,7 +56,7 @@ export const AddTablesSheet = ({sections, onClose}: Props) => {
         form={form}
         name="capacity"
         label={t('tables.fields.capacity')}
-        unit={t('tables.fields.people')}
+        unit={t('terms.peopleUnit')}
       />
       <SectionField
         form={form}

@@ -61,7 +61,7 @@ export const EditTableSheet = ({table, sections, onClose}: Props) => {
           form={form}
           name="capacity"
           label={t('tables.fields.capacity')}
-          unit={t('tables.fields.people')}
+          unit={t('terms.peopleUnit')}
         />
       </Columns>
       <SectionField

@@ -3,10 +3,10 @@ import type {SaleItem} from '@ropeline/core/contract/operations';
 import {quoteRefusal} from '@ropeline/core/door/quotes';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {CardPayment} from '../../Payments/CardPayment';
+import {NoCoverSheet} from './NoCoverSheet';
 import {PayButtons} from './PayButtons';
 import {PromotionPicker} from './PromotionPicker';
 import {Total} from './Total';
@@ -57,22 +57,7 @@ export const ChargeSheet = ({
     );
   }
 
-  if (quote && !quote.isPriced) {
-    return (
-      <Sheet
-        {...sheet}
-        footer={
-          <Button size="large" label={t('common.done')} onPress={onClose} />
-        }>
-        <Notice
-          tone="neutral"
-          title={t('door.charge.noCover')}
-          message={t('door.charge.noCoverHint')}
-        />
-        <Total amountCents={0} discountCents={0} />
-      </Sheet>
-    );
-  }
+  if (quote && !quote.isPriced) return <NoCoverSheet {...sheet} />;
 
   return (
     <Sheet

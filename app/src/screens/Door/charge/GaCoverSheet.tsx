@@ -16,7 +16,7 @@ export const GaCoverSheet = ({tapped, ...charge}: Props) => {
     <ChargeSheet
       {...charge}
       title={t('door.charge.cover')}
-      subtitle={t('door.tonight.ga')}
+      subtitle={t('terms.entrances.ga')}
       item={{kind: 'cover_ga', ...heads}}>
       <HeadSteppers
         audience="ga"

@@ -24,7 +24,7 @@ export const HeadSteppers = ({audience, heads, max, onChange}: Props) => {
   return gender.options.map(who => (
     <Stepper
       key={who}
-      label={t(`door.genders.${who}`)}
+      label={t(`terms.genders.${who}`)}
       detail={t('door.charge.each', {price: format.money(prices[who] ?? 0)})}
       value={heads[who]}
       max={max}

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Printer from 'lucide-react-native/icons/printer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Inline} from '../../../components/Inline';
 import {Text} from '../../../components/Text';
@@ -11,8 +12,10 @@ import {useFormat} from '../../../store/useFormat';
 import {usePrintSale} from '../../Sales/usePrintSale';
 import {useHub} from '../hub/useHub';
 
+type Props = {style?: StyleProp<ViewStyle>};
+
 /** Offers the receipt for a while, without standing in the next guest's way. */
-export const LastSale = () => {
+export const LastSale = ({style}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {tones} = usePalette();
@@ -28,7 +31,7 @@ export const LastSale = () => {
   };
 
   return (
-    <Inline gap={8} style={styles.bar}>
+    <Inline gap={8} style={[styles.bar, style]}>
       <CircleCheck size={22} color={tones.green.text} />
       <Text
         role="status"
@@ -44,7 +47,7 @@ export const LastSale = () => {
       <Button
         variant="outlined"
         icon={Printer}
-        label={t('door.charge.print')}
+        label={t('common.print')}
         busy={printing}
         onPress={print}
       />

@@ -36,7 +36,7 @@ export const PayButtons = ({isFree, busy, disabled, onCash, onCard}: Props) => {
           variant="outlined"
           size="large"
           icon={CreditCard}
-          label={t('sales.methods.card')}
+          label={t('terms.methods.card')}
           disabled={disabled || busy || obstacle !== null}
           onPress={onCard}
           style={styles.half}
@@ -44,7 +44,7 @@ export const PayButtons = ({isFree, busy, disabled, onCash, onCard}: Props) => {
         <Button
           {...cash}
           icon={Banknote}
-          label={t('sales.methods.cash')}
+          label={t('terms.methods.cash')}
           style={styles.half}
         />
       </Inline>

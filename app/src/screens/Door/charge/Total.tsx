@@ -9,7 +9,7 @@ type Props = {amountCents: number; discountCents: number};
 export const Total = ({amountCents, discountCents}: Props) => {
   const {t} = useTranslation();
   const format = useFormat();
-  const label = t('door.charge.total');
+  const label = t('terms.fields.total');
   const value = format.money(amountCents);
   return (
     <Inline

@@ -25,7 +25,7 @@ export const WalkUpSheet = (charge: ChargeProps) => {
   const types = walkUpTypes(book, useNow());
   const [ticketTypeId, setTicketTypeId] = useState(types[0]?.id);
   const [quantity, setQuantity] = useState(1);
-  const title = t('door.charge.walkUp');
+  const title = t('sales.kinds.walkup_ticket');
 
   if (!ticketTypeId) {
     return (
@@ -45,7 +45,10 @@ export const WalkUpSheet = (charge: ChargeProps) => {
       {...charge}
       title={title}
       item={{kind: 'walkup_ticket', ticketTypeId, quantity}}>
-      <Stack role="radiogroup" aria-label={t('door.charge.ticketType')} gap={8}>
+      <Stack
+        role="radiogroup"
+        aria-label={t('terms.fields.ticketType')}
+        gap={8}>
         {types.map(({id, eventId, name, priceCents, remaining}) => (
           <Touchable
             key={id}
@@ -61,7 +64,7 @@ export const WalkUpSheet = (charge: ChargeProps) => {
                   book.events.get(eventId)?.name,
                   remaining > 0
                     ? t('door.charge.left', {left: format.count(remaining)})
-                    : t('door.charge.soldOut'),
+                    : t('events.saleStates.sold_out'),
                 )}
               </Text>
             </View>

@@ -5,11 +5,11 @@ import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
+import {messageOf} from '../../../api/failure';
 import {useAction} from '../../../components/useAction';
 import {useDevice} from '../../../device/useDevice';
 import {useNow} from '../../../store/clock';
 import {useHub, useLiveBook} from '../hub/useHub';
-import {whyNotSaved} from '../hub/useSaving';
 
 type Goods = {item: SaleItem; promotionId: string | null};
 type Bill = Goods & {amountCents: number};
@@ -49,7 +49,7 @@ export const useTill = (goods: Goods, onPaid: (sale: DoorSale) => void) => {
       if (sale) finish(sale);
       else fail(t(`queue.refusals.${reason}`));
     } catch (error) {
-      fail(whyNotSaved(error));
+      fail(messageOf(error));
     }
   });
 

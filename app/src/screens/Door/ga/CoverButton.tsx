@@ -29,7 +29,7 @@ export const CoverButton = ({now, onPress}: Props) => {
               men: format.money(cover.priceMenCents),
               women: format.money(cover.priceWomenCents),
             })
-          : t('door.charge.noCover')}
+          : t('covers.noCover')}
       </Text>
     </Touchable>
   );

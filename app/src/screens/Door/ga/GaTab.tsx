@@ -7,18 +7,18 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../../components/Button';
+import {Figures} from '../../../components/Figures';
 import {Inline} from '../../../components/Inline';
 import {GUTTER} from '../../../constants/theme';
 import {useNow, useTonight} from '../../../store/clock';
+import {useRemembered} from '../../../store/useRemembered';
 import {GaCoverSheet} from '../charge/GaCoverSheet';
 import {LastSale} from '../charge/LastSale';
 import {PromotionPicker} from '../charge/PromotionPicker';
 import {WalkUpSheet} from '../charge/WalkUpSheet';
-import {Figures} from '../hub/Figures';
 import {Passages} from '../hub/Passages';
 import {TabFrame} from '../hub/TabFrame';
 import {useHub, useLiveBook} from '../hub/useHub';
-import {useRemembered} from '../hub/useRemembered';
 import {useSaving} from '../hub/useSaving';
 import {CoverButton} from './CoverButton';
 import {HeadCounter} from './HeadCounter';
@@ -83,7 +83,7 @@ export const GaTab = () => {
               variant="outlined"
               size="small"
               icon={Ticket}
-              label={t('door.charge.walkUp')}
+              label={t('sales.kinds.walkup_ticket')}
               onPress={() => setSelling({what: 'walkUp', since: now})}
               style={styles.half}
             />
@@ -91,6 +91,7 @@ export const GaTab = () => {
           <Passages />
         </>
       }>
+      <LastSale style={styles.lastSale} />
       <ScrollView
         ref={scroll}
         onLayout={keepLow}
@@ -102,7 +103,7 @@ export const GaTab = () => {
             [t('door.ga.charged'), counts.gaCharged],
           ]}
         />
-        <LastSale />
+
         <View style={styles.counters}>
           {gender.options.map(who => (
             <HeadCounter
@@ -125,6 +126,7 @@ export const GaTab = () => {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12},
+  lastSale: {marginHorizontal: GUTTER, marginBottom: 8},
   counters: {flexGrow: 1, flexDirection: 'row', gap: 8},
   half: {flex: 1},
 });

@@ -27,7 +27,7 @@ export const HeadCounter = ({gender, count, uncharged, onCount}: Props) => {
   const {split} = useLayout();
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const toCharge = uncharged > 0 && t('door.ga.toCharge', {count: uncharged});
-  const label = t(`door.genders.${gender}`);
+  const label = t(`terms.genders.${gender}`);
   // Three digits fill the room, and more must share it.
   const fullSize = isShort ? 44 : split ? 128 : 72;
   const fontSize = (fullSize * 3) / Math.max(3, String(count).length);

@@ -49,7 +49,7 @@ export const LiveCounter = () => {
         </Text>
         <Text variant="strong" tone="secondary" figures numberOfLines={1}>
           {t(
-            capacity ? 'door.counter.ofCapacity' : 'door.counter.inside',
+            capacity ? 'terms.crowd.ofCapacity' : 'door.counter.inside',
             figures,
           )}
         </Text>
@@ -62,7 +62,7 @@ export const LiveCounter = () => {
           numberOfLines={1}>
           {joinDetails(
             t(isOffline ? 'door.counter.stale' : 'door.counter.live'),
-            level === 'open' ? format.night(night) : t(`door.counter.${level}`),
+            level === 'open' ? format.night(night) : t(`terms.crowd.${level}`),
           )}
         </Text>
       </Inline>

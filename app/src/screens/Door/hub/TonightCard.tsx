@@ -22,21 +22,21 @@ export const TonightCard = () => {
         <Stack key={source} gap={4}>
           <Inline spread>
             <Text variant="small" tone="secondary">
-              {t(`door.tonight.${source}`)}
+              {t(`terms.entrances.${source}`)}
             </Text>
             <Text variant="subheading" figures>
               {format.count(counts[source])}
             </Text>
           </Inline>
           <ProgressBar
-            label={t(`door.tonight.${source}`)}
+            label={t(`terms.entrances.${source}`)}
             value={counts[source]}
             max={counts.attendance}
           />
         </Stack>
       ))}
       <Inline spread>
-        <Text variant="strong">{t('door.tonight.attendance')}</Text>
+        <Text variant="strong">{t('reports.attendance')}</Text>
         <Text variant="title" figures>
           {format.count(counts.attendance)}
         </Text>

@@ -3,11 +3,6 @@ import {messageOf} from '../../../api/failure';
 import {toast} from '../../../components/toast';
 import type {Signal} from '../../../device/device';
 import {useDevice} from '../../../device/useDevice';
-import {i18n} from '../../../locales/i18n';
-import {StorageFailure} from '../../../sync/StorageFailure';
-
-export const whyNotSaved = (error: unknown) =>
-  error instanceof StorageFailure ? i18n.t('queue.notSaved') : messageOf(error);
 
 /** Lets the hand feel whether a door action was saved, and resolves to that. */
 export const useSaving = () => {
@@ -20,7 +15,7 @@ export const useSaving = () => {
         return true;
       } catch (error) {
         feedback.signal('refused');
-        toast.error(whyNotSaved(error));
+        toast.error(messageOf(error));
         return false;
       }
     },

@@ -78,4 +78,6 @@ export const ArrivalSheet = ({shown, onCount, onClose}: Props) => {
   );
 };
 
-const styles = StyleSheet.create({key: {flexGrow: 1, flexBasis: '21%'}});
+const styles = StyleSheet.create({
+  key: {flexGrow: 1, flexBasis: '21%', maxWidth: '23.5%'},
+});

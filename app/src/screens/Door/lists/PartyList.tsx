@@ -103,7 +103,7 @@ export const PartyList = ({
         <Inline gap={8}>
           <View style={styles.search}>
             <SearchField
-              label={t('door.search.label')}
+              label={t('common.searchPeople')}
               value={query}
               onChange={search}
               autoFocus={autoFocus}

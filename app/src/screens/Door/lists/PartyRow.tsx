@@ -34,7 +34,10 @@ const Row = ({shown, namesSource, roomy, onAction}: Props) => {
   // A mouse that lets go of a row also clicks it.
   const dragging = useRef(false);
   const open = () => dragging.current || onAction('open', shown);
-  const whole = party.source === 'reservation' ? 'seated' : 'arrived';
+  const whole =
+    party.source === 'reservation'
+      ? 'reservations.statuses.seated'
+      : 'guests.status.arrived';
   const tone = arrived < size ? 'amber' : 'green';
 
   return (
@@ -47,7 +50,7 @@ const Row = ({shown, namesSource, roomy, onAction}: Props) => {
       <PersonRow
         name={name}
         detail={joinDetails(
-          namesSource && t(`door.party.sources.${party.source}`),
+          namesSource && t(`terms.parties.${party.source}`),
           shown.summary,
           shown.note,
         )}
@@ -77,9 +80,7 @@ const Row = ({shown, namesSource, roomy, onAction}: Props) => {
               />
               {arrived > 0 && (
                 <Text variant="caption" tone={tone}>
-                  {t(
-                    `door.party.progress.${arrived < size ? 'partial' : whole}`,
-                  )}
+                  {t(arrived < size ? 'guests.status.partial' : whole)}
                 </Text>
               )}
             </View>

@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
-import {DetailRow} from '../../../components/DetailRow';
+import {factRows} from '../../../components/factRows';
 import {Inline} from '../../../components/Inline';
 import {MarkNotice} from '../../../components/MarkNotice';
 import {Notice} from '../../../components/Notice';
@@ -35,10 +35,13 @@ export const PartySheet = ({shown, actions}: Props) => {
   const {id, phone} = party.row;
 
   const facts: ShownParty['facts'] = [
-    ['arrived', `${shown.arrived}/${shown.size}`],
-    ['lastArrival', lastArrivalAt !== null && format.time(lastArrivalAt)],
+    ['guests.status.arrived', `${shown.arrived}/${shown.size}`],
+    [
+      'door.party.lastArrival',
+      lastArrivalAt !== null && format.time(lastArrivalAt),
+    ],
     ...shown.facts,
-    ['phone', phone !== null && format.phone(phone)],
+    ['terms.fields.phone', phone !== null && format.phone(phone)],
   ];
 
   const edit = () => {
@@ -92,7 +95,7 @@ export const PartySheet = ({shown, actions}: Props) => {
   return (
     <Sheet
       title={shown.name}
-      subtitle={t(`door.party.sources.${party.source}`)}
+      subtitle={t(`terms.parties.${party.source}`)}
       footer={footer}
       onClose={actions.close}>
       {badges.length > 0 && (
@@ -103,15 +106,7 @@ export const PartySheet = ({shown, actions}: Props) => {
       {mark && <MarkNotice mark={mark} />}
       {note ? <Notice tone="neutral" message={note} /> : null}
       <RowGroup>
-        {facts.map(([name, value]) =>
-          value ? (
-            <DetailRow
-              key={name}
-              label={t(`door.party.facts.${name}`)}
-              value={value}
-            />
-          ) : null,
-        )}
+        {factRows(facts.map(([label, value]) => [t(label), value]))}
       </RowGroup>
     </Sheet>
   );

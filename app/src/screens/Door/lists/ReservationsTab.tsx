@@ -7,22 +7,20 @@ import {IconButton} from '../../../components/IconButton';
 import {useGo} from '../../../navigation/useGo';
 import {useTonight} from '../../../store/clock';
 import {useCan} from '../../../store/hooks';
-import {useFormat} from '../../../store/useFormat';
-import {Figures} from '../hub/Figures';
+import {ReservationFigures} from '../../Reservations/ReservationFigures';
 import {useLiveBook} from '../hub/useHub';
 import {PartyList} from './PartyList';
 import {useReading} from './useReading';
 
 export const ReservationsTab = () => {
   const {t} = useTranslation();
-  const format = useFormat();
   const book = useLiveBook();
   const night = useTonight();
   const go = useGo();
   const add = useCan('reservations.edit')
     ? {
         icon: Plus,
-        label: t('door.reservations.add'),
+        label: t('reservations.add'),
         onPress: () => go.to('ReservationEditor'),
       }
     : undefined;
@@ -38,19 +36,7 @@ export const ReservationsTab = () => {
   return (
     <PartyList
       parties={parties}
-      snapshot={
-        <Figures
-          figures={[
-            [t('door.reservations.count'), totals.count],
-            [t('door.reservations.covers'), totals.covers],
-            [t('door.reservations.seated'), totals.seated],
-            [
-              t('door.reservations.minSpend'),
-              format.money(totals.minSpendCents),
-            ],
-          ]}
-        />
-      }
+      snapshot={<ReservationFigures totals={totals} />}
       empty={
         <EmptyState
           picture="table"

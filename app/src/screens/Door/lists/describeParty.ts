@@ -4,8 +4,8 @@ import type {Book} from '@ropeline/core/door/Book';
 import {partyState, type Party} from '@ropeline/core/door/parties';
 import {describeTicket} from '@ropeline/core/door/verdicts';
 import {compact} from 'es-toolkit';
+import type {ParseKeys} from 'i18next';
 import type {Tone} from '../../../constants/theme';
-import type {door} from '../../../locales/en/door';
 import {i18n} from '../../../locales/i18n';
 import {joinDetails, type Formats} from '../../../utils/format';
 
@@ -15,15 +15,10 @@ type Particulars = {
   summary: string;
   note: string;
   badges: (Badge | false)[];
-  facts: [name: keyof typeof door.party.facts, value?: string | false][];
+  facts: [label: ParseKeys, value?: string | false][];
 };
 
 const {t} = i18n;
-
-const closed = (status: keyof typeof door.party.closed): Badge => ({
-  label: t(`door.party.closed.${status}`),
-  tone: status === 'completed' ? 'neutral' : 'red',
-});
 
 const compBadge = (book: Book, entry: DoorEntry, now: number): Badge => {
   const time = entry.compUntil;
@@ -45,12 +40,14 @@ const particularsOf = (
       summary: joinDetails(typeName, eventName),
       note: '',
       badges: [
-        (row.status === 'refunded' || row.status === 'void') &&
-          closed(row.status),
+        (row.status === 'refunded' || row.status === 'void') && {
+          label: t(`tickets.statuses.${row.status}`),
+          tone: 'red',
+        },
       ],
       facts: [
-        ['type', typeName],
-        ['event', eventName],
+        ['terms.fields.ticketType', typeName],
+        ['door.party.event', eventName],
       ],
     };
   }
@@ -64,23 +61,34 @@ const particularsOf = (
         row.night === null && {label: t('guests.allTime'), tone: 'blue'},
         row.comp && compBadge(book, row, now),
       ],
-      facts: [['promoter', promoter]],
+      facts: [['common.roles.promoter', promoter]],
     };
   }
 
   const table = book.tables.get(row.tableId);
   const server = book.members.get(row.serverMemberId)?.displayName;
-  const tableLabel = table?.label ?? t('door.party.noTable');
+  const tableLabel = table?.label ?? t('reservations.noTable');
   return {
     summary: joinDetails(row.time, tableLabel, server),
     note: row.note,
-    badges: [!isActiveReservation(row.status) && closed(row.status)],
+    badges: [
+      !isActiveReservation(row.status) && {
+        label: t(`reservations.statuses.${row.status}`),
+        tone: row.status === 'completed' ? 'neutral' : 'red',
+      },
+    ],
     facts: [
-      ['time', row.time],
-      ['table', joinDetails(tableLabel, table?.section)],
-      ['server', server],
-      ['minSpend', row.minSpendCents > 0 && format.money(row.minSpendCents)],
-      ['deposit', row.depositCents > 0 && format.money(row.depositCents)],
+      ['terms.fields.time', row.time],
+      ['reservations.fields.tableId', joinDetails(tableLabel, table?.section)],
+      ['common.roles.server', server],
+      [
+        'reservations.fields.minSpendCents',
+        row.minSpendCents > 0 && format.money(row.minSpendCents),
+      ],
+      [
+        'reservations.fields.depositCents',
+        row.depositCents > 0 && format.money(row.depositCents),
+      ],
     ],
   };
 };

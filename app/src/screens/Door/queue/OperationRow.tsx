@@ -27,7 +27,7 @@ const sumOfTaps = (taps: Operation[]) => {
   const add = (label: string, count: number) =>
     sums.set(label, (sums.get(label) ?? 0) + count);
   for (const tap of taps) {
-    if (tap.kind === 'count') add(t(`door.genders.${tap.gender}`), tap.delta);
+    if (tap.kind === 'count') add(t(`terms.genders.${tap.gender}`), tap.delta);
     if (tap.kind === 'pass')
       add(t(tap.delta < 0 ? 'door.counter.out' : 'door.counter.backIn'), 1);
   }

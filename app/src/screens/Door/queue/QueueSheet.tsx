@@ -5,6 +5,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
+import {Figures} from '../../../components/Figures';
 import {MenuRow} from '../../../components/MenuRow';
 import {Notice} from '../../../components/Notice';
 import {RowGroup} from '../../../components/RowGroup';
@@ -16,7 +17,6 @@ import {selectPending, selectRefused} from '../../../store/doorSlice';
 import {useAppSelector, useVenue} from '../../../store/hooks';
 import {useFormat} from '../../../store/useFormat';
 import {useDoor} from '../../../sync/useDoor';
-import {Figures} from '../hub/Figures';
 import {OperationRow} from './OperationRow';
 import {useIsOffline} from './useIsOffline';
 

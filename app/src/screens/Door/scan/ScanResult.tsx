@@ -1,7 +1,14 @@
 import {standingScan} from '@ropeline/core/door/verdicts';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, ScrollView, View} from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  View,
+  BackHandler,
+  Platform,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../../components/Button';
 import {toast} from '../../../components/toast';
@@ -34,6 +41,15 @@ export const ScanResult = ({outcome}: Props) => {
     const timer = setTimeout(() => showOutcome(null), shownFor);
     return () => clearTimeout(timer);
   }, [outcome, showOutcome]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      showOutcome(null);
+      return true;
+    });
+    return () => back.remove();
+  }, [showOutcome]);
 
   const {ticket, reason, mark} = outcome;
   const bannedCheckIn =

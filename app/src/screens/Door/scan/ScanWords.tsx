@@ -47,6 +47,7 @@ export const ScanWords = ({outcome}: Props) => {
     }
     if (reason === 'unknown_code' && decidedAlone && syncedAt)
       return t('door.result.lastSync', {time: format.time(syncedAt)});
+    if (reason === 'unknown_code') return t('door.result.unknownHint');
     return isBanned && !reason ? t('door.result.bannedHint') : failure;
   };
 

@@ -1,9 +1,9 @@
 import type {OperationOf} from '@ropeline/core/contract/operations';
 import {markOf} from '@ropeline/core/door/parties';
+import {messageOf} from '../../../api/failure';
 import {useDevice} from '../../../device/useDevice';
 import {useTonight} from '../../../store/clock';
 import {useHub} from '../hub/useHub';
-import {whyNotSaved} from '../hub/useSaving';
 import {colourOf, type ScanOutcome} from './scanOutcome';
 
 const signals = {green: 'admitted', amber: 'warning', red: 'refused'} as const;
@@ -16,9 +16,7 @@ export const useAdmit = (eventIds?: string[]) => {
   const judge = (
     ticket: OperationOf<'admit'>['ticket'],
   ): Promise<ScanOutcome> =>
-    door
-      .admit(ticket, eventIds)
-      .catch(error => ({failure: whyNotSaved(error)}));
+    door.admit(ticket, eventIds).catch(error => ({failure: messageOf(error)}));
 
   const announce = (outcome: ScanOutcome) => {
     showOutcome(outcome);

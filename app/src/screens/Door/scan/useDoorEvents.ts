@@ -4,8 +4,8 @@ import {MINUTE_MS} from '@ropeline/core/nights';
 import {z} from 'zod';
 import {useNow} from '../../../store/clock';
 import {useAppSelector} from '../../../store/hooks';
+import {useRemembered} from '../../../store/useRemembered';
 import {useHub} from '../hub/useHub';
-import {useRemembered} from '../hub/useRemembered';
 
 const ids = z.array(z.string());
 const eventChoice = z.object({offered: ids, admitted: ids});

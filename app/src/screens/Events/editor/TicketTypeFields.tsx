@@ -57,7 +57,7 @@ export const TicketTypeFields = ({form, index, saved, onRemove}: Props) => {
         name={`${type}.name`}
         label={t('events.editor.typeName')}
       />
-      <Columns minWidth={120}>
+      <Columns minWidth={140}>
         <MoneyField
           form={form}
           name={`${type}.priceCents`}
@@ -66,7 +66,7 @@ export const TicketTypeFields = ({form, index, saved, onRemove}: Props) => {
         <NumberField
           form={form}
           name={`${type}.quantity`}
-          label={t('events.editor.quantity')}
+          label={t('terms.fields.quantity')}
         />
       </Columns>
       <SwitchField

@@ -21,7 +21,7 @@ export const SalesTiles = ({totals}: Props) => {
         icon={Ticket}
         label={t('events.sales.sold')}
         value={format.count(sold)}
-        detail={t('events.sales.comps', {count: comps})}
+        detail={t('terms.counts.comps', {count: comps})}
       />
       <Tile
         icon={Layers}

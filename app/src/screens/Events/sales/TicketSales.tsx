@@ -34,7 +34,7 @@ export const TicketSales = ({event, onDeleted}: Props) => {
     <>
       <View style={styles.parts}>
         <Segments
-          label={t('events.sales.show')}
+          label={t('common.show')}
           options={PARTS.map(value => ({
             value,
             label: t(`events.sales.${value}`),

@@ -65,7 +65,7 @@ export const CompSheet = ({event, onClose}: Props) => {
       <SelectField
         form={form}
         name="ticketTypeId"
-        label={t('tickets.fields.type')}
+        label={t('terms.fields.ticketType')}
         options={event.ticketTypes.map(({id, name, remaining}) => ({
           value: id,
           label: name,
@@ -75,14 +75,14 @@ export const CompSheet = ({event, onClose}: Props) => {
       <NumberField
         form={form}
         name="quantity"
-        label={t('tickets.fields.quantity')}
+        label={t('terms.fields.quantity')}
       />
       <TextField
         form={form}
         name="email"
         kind="email"
         optional
-        label={t('tickets.fields.email')}
+        label={t('terms.fields.email')}
         hint={t('tickets.comp.emailHint')}
       />
       <TextField
@@ -90,7 +90,7 @@ export const CompSheet = ({event, onClose}: Props) => {
         name="phone"
         kind="phone"
         optional
-        label={t('tickets.fields.phone')}
+        label={t('terms.fields.phone')}
       />
     </FormSheet>
   );

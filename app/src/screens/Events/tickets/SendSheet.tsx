@@ -44,7 +44,7 @@ export const SendSheet = ({ticket, channel, onClose}: Props) => {
         form={form}
         name={channel}
         kind={channel}
-        label={t(`tickets.fields.${channel}`)}
+        label={t(`terms.fields.${channel}`)}
         hint={t(`tickets.send.${channel}.hint`)}
       />
     </FormSheet>

@@ -18,8 +18,8 @@ export const TicketFacts = ({ticket}: Props) => {
   const format = useFormat();
   const {buyerPhone, checkedInAt, customerId, sale} = ticket;
   const facts = factRows([
-    [t('tickets.fields.email'), ticket.buyerEmail],
-    [t('tickets.fields.phone'), buyerPhone && format.phone(buyerPhone)],
+    [t('terms.fields.email'), ticket.buyerEmail],
+    [t('terms.fields.phone'), buyerPhone && format.phone(buyerPhone)],
     [t('tickets.fields.paid'), sale && format.money(pricePaidFor(ticket))],
     [t('tickets.fields.issued'), format.dateTime(ticket.createdAt)],
     [
@@ -27,7 +27,7 @@ export const TicketFacts = ({ticket}: Props) => {
       checkedInAt &&
         joinDetails(format.dateTime(checkedInAt), ticket.checkedInByName),
     ],
-    [t('tickets.fields.promoter'), ticket.promoterName],
+    [t('common.roles.promoter'), ticket.promoterName],
   ]);
 
   return (

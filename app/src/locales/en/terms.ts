@@ -1,0 +1,45 @@
+/** The trade's words, which several areas share. */
+export const terms = {
+  entrances: {
+    ticket: 'Tickets',
+    guest_list: 'Guest list',
+    reservation: 'Reservations',
+    ga: 'General admission',
+  },
+  parties: {
+    ticket: 'Ticket',
+    guest_list: 'Guest list',
+    reservation: 'Reservation',
+  },
+  genders: {men: 'Men', women: 'Women'},
+  methods: {cash: 'Cash', card: 'Card'},
+  crowd: {
+    ofCapacity: 'of {{capacity}}',
+    nearly_full: 'Nearly full',
+    full: 'Full',
+  },
+  fields: {
+    name: 'Name',
+    phone: 'Phone',
+    email: 'E-mail',
+    partySize: 'Party size',
+    night: 'Night',
+    time: 'Time',
+    note: 'Note',
+    reason: 'Reason',
+    quantity: 'Quantity',
+    ticketType: 'Ticket type',
+    cashier: 'Cashier',
+    total: 'Total',
+  },
+  peopleUnit: 'people',
+  counts: {
+    people_one: '{{count}} person',
+    people_other: '{{count, number}} people',
+    parties_one: '{{count}} party',
+    parties_other: '{{count, number}} parties',
+    comps_one: '{{count}} comp',
+    comps_other: '{{count, number}} comps',
+    arrived: '{{count, number}} arrived',
+  },
+};
