@@ -8,6 +8,7 @@ import {
 import type {FlagDetail, FlagKind} from '../contract/flags';
 import type {Venue} from '../contract/venues';
 import {RowSet} from './RowSet';
+import {SearchIndex} from './SearchIndex';
 
 /** Who did something and when. Its id is the operation's localId. */
 export type Happening = {
@@ -44,8 +45,12 @@ export class Book {
   flags: RaisedFlag[] = [];
   private readonly tallies = new Map<string, ReturnType<typeof emptyTally>>();
 
+  readonly ticketIndex = new SearchIndex<RowOf<'tickets'>>();
+  readonly entryIndex = new SearchIndex<RowOf<'entries'>>();
+
   readonly tickets = new RowSet<RowOf<'tickets'>>({
     groupOf: ticket => ticket.codeHash,
+    index: this.ticketIndex,
   });
   readonly checkIns = new RowSet<RowOf<'checkIns'>>({
     groupOf: checkIn => checkIn.refId,
@@ -65,7 +70,7 @@ export class Book {
       if (!entryId) this.tally(night).gaCharged += sign * heads;
     },
   });
-  readonly entries = new RowSet<RowOf<'entries'>>();
+  readonly entries = new RowSet<RowOf<'entries'>>({index: this.entryIndex});
   readonly sales = new RowSet<RowOf<'sales'>>();
   readonly events = new RowSet<RowOf<'events'>>();
   readonly ticketTypes = new RowSet<RowOf<'ticketTypes'>>();

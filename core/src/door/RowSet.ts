@@ -2,6 +2,7 @@ type Options<Row> = {
   groupOf?: (row: Row) => string | null;
   /** Hears each row come (1) and go (-1), to keep running totals. */
   onCount?: (row: Row, sign: 1 | -1) => void;
+  index?: {replace: (id: string, previous?: Row, row?: Row) => void};
 };
 
 /** Rows by id. What operations change is kept apart from what the database holds. */
@@ -73,6 +74,7 @@ export class RowSet<Row extends {id: string}> {
     } else {
       this.rows.delete(id);
     }
+    this.options.index?.replace(id, previous, row);
     this.version += 1;
   }
 

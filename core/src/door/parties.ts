@@ -21,7 +21,9 @@ export type Party =
 export const MAX_SEARCH_RESULTS = 50;
 
 const byName = ({row: a}: Party, {row: b}: Party) =>
-  a.searchText + a.id < b.searchText + b.id ? -1 : 1;
+  (a.searchText === b.searchText ? a.id < b.id : a.searchText < b.searchText)
+    ? -1
+    : 1;
 
 export const listedParties = (book: Book, night: string): Party[] =>
   book.entries
@@ -68,10 +70,10 @@ export const searchParties = (
     firstMatches(book.reservations.values(), row => row.night === night).map(
       row => ({source: 'reservation', row}),
     ),
-    firstMatches(book.entries.values(), row => isListedOn(row, night)).map(
-      row => ({source: 'guest_list', row}),
-    ),
-    firstMatches(book.tickets.values(), row =>
+    firstMatches(book.entryIndex.candidates(terms), row =>
+      isListedOn(row, night),
+    ).map(row => ({source: 'guest_list', row})),
+    firstMatches(book.ticketIndex.candidates(terms), row =>
       eventIds.includes(row.eventId),
     ).map(row => ({source: 'ticket', row})),
   ];
