@@ -16,6 +16,7 @@ const RETRY_MS = 2000;
 export class DoorSync {
   private download: ReturnType<typeof startDownload> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private isRetrying = false;
   private readonly setting: DoorSetting;
   private readonly queue: DoorQueue;
   private readonly copy: DoorCopy;
@@ -34,10 +35,16 @@ export class DoorSync {
     if (signal.aborted) return;
     const answer = await this.exchange().catch(() => null);
     if (signal.aborted) return;
+    this.isRetrying = !answer;
     if (!answer) this.setAnswering(false);
     if (answer?.results.length === MAX_BATCH) void this.run();
     this.timer = setTimeout(this.run, answer ? HEARTBEAT_MS : RETRY_MS);
   });
+
+  /** Offline, a new fact waits for the next try, so that no tap resends the whole queue. */
+  async upload() {
+    if (!this.isRetrying) await this.run();
+  }
 
   /** A question travels behind the whole queue, so that must fit in one batch. */
   canAsk() {

@@ -61,7 +61,7 @@ export const doorActions = (
     if (answer) await queue.addSettled(fact, answer.seq);
     else await queue.add(fact);
     copy.show(fact);
-    void (answer ? copy.save() : sync.run());
+    void (answer ? copy.save() : sync.upload());
   };
 
   /** Undefined when the door did not ask, and null when it got no answer. */
