@@ -4,6 +4,7 @@ import {exportFileName, reportRoutes} from '@ropeline/core/contract/reports';
 import {sendCsv} from '../http/csv';
 import {HttpError} from '../http/errors';
 import type {Feature} from '../services';
+import {givingWayTo} from './givingWay';
 import {readDashboard} from './readDashboard';
 import {readReport} from './readReport';
 import {rowExports} from './rowExports';
@@ -12,7 +13,7 @@ import {summaryExports} from './summaryExports';
 const EXPORTS_AT_ONCE = 3;
 const STALLED_DOWNLOAD_MS = 60_000;
 
-export const reports: Feature = ({serve, services: {db}}) => {
+export const reports: Feature = ({serve, services: {db, nudges}}) => {
   serve(dashboardRoutes.read, ({actor, query}) =>
     readDashboard(db, actor, query.night),
   );
@@ -20,6 +21,7 @@ export const reports: Feature = ({serve, services: {db}}) => {
     readReport(db, {venue, ...query}, now),
   );
 
+  const givingWay = givingWayTo(nudges);
   // A venue's id, once for each of its downloads under way.
   const exporting: string[] = [];
   serve(reportRoutes.export, async ({actor, params: {name}, query, reply}) => {
@@ -37,6 +39,10 @@ export const reports: Feature = ({serve, services: {db}}) => {
 
     const scope = {venue, ...query};
     const files = {...summaryExports(db, scope, now), ...rowExports(db, scope)};
-    return sendCsv(reply, exportFileName(name, query), await files[name]());
+    return sendCsv(
+      reply,
+      exportFileName(name, query),
+      givingWay(await files[name]()),
+    );
   });
 };
