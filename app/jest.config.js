@@ -4,6 +4,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
     '<rootDir>/test/support/nativeModules.ts',
   ],
   transform: {'\\.mjs$': 'babel-jest'},

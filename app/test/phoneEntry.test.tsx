@@ -1,27 +1,41 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {Dimensions, Modal} from 'react-native';
 import {
   launchApp,
+  openScreen,
   press,
   registeredName,
+  signIn,
   startServer,
   type,
 } from './support/phone';
 import {camera, showCode} from './support/nativeCamera';
 import {storage} from '../src/db/storage';
 import {phoneDevice} from '../src/device/phone/phoneDevice';
+import {memberScreens} from '../src/navigation/screens';
+import {DOOR_TABS} from '../src/screens/Door/hub/DoorTabs';
+import {CrashBoundary} from '../src/screens/Problems/CrashBoundary';
 
 let server;
 
 beforeAll(async () => {
+  Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
   server = await startServer();
 });
 afterAll(() => server.stop());
+beforeEach(() => storage.clear());
 
 const scan = async code => {
   await waitFor(() => expect(camera.view?.isActive).toBe(true));
   await showCode(code);
+};
+
+/** A browser shows text outside <Text>. A phone drops it, with an error. */
+const strayText = node => {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(strayText);
 };
 
 test.each([
@@ -34,15 +48,10 @@ test.each([
 });
 
 test('a new phone finds its server, signs in, scans a ticket and knows it after a restart', async () => {
+  const [code] = server.unusedCodes;
   const firstLaunch = launchApp();
-  await type('Server address', server.url);
-  await press('Connect');
-
-  await type('E-mail', server.doorEmail);
-  await type('Password', server.password);
-  await press('Sign in');
-  await press(new RegExp(server.venueName));
-  await scan(server.ticketCode);
+  await signIn(server, 'door');
+  await scan(code);
   expect(await screen.findAllByText('Checked in')).not.toHaveLength(0);
 
   const [token] = (await phoneDevice.tokenStore.read()).split(' ');
@@ -54,6 +63,61 @@ test('a new phone finds its server, signs in, scans a ticket and knows it after 
 
   firstLaunch.unmount();
   launchApp();
-  await scan(server.ticketCode);
+  await scan(code);
   expect(await screen.findAllByText(/Already used/)).not.toHaveLength(0);
+});
+
+test('every screen draws on a phone', async () => {
+  const {rows} = server;
+  const params = {
+    CashDrawer: {memberId: rows.cashier.id},
+    Customer: {id: rows.customer.id},
+    Promoter: {id: rows.promoter.id},
+    Reservation: {id: rows.reservation.id},
+    Sale: {id: rows.sale.id},
+    Ticket: {id: rows.ticket.id},
+    TicketImport: {eventId: rows.event.id},
+    TicketSales: {id: rows.event.id},
+  };
+  const stops = [
+    ...memberScreens.map(({name}) => [name, params[name]]),
+    ...DOOR_TABS.map(({name}) => ['Door', {tab: name}]),
+  ];
+  launchApp();
+  await signIn(server, 'owner');
+
+  for (const stop of stops) {
+    await openScreen(...stop);
+    expect({
+      stop,
+      crashed: screen
+        .UNSAFE_getAllByType(CrashBoundary)
+        .some(({instance}) => instance.state.crashed),
+      strayText: strayText(screen.toJSON()),
+    }).toEqual({stop, crashed: false, strayText: []});
+  }
+}, 180_000);
+
+test('a question over a sheet shares its modal, and Back closes only the question', async () => {
+  const back = () =>
+    act(async () => void screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  launchApp();
+  await signIn(server, 'owner');
+  await openScreen('Staff');
+  await press('Invite staff');
+  await type('Name', 'Dee');
+
+  await back();
+  expect(screen.getByRole('button', {name: 'Discard'})).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  expect(screen.queryByLabelText('Name')).toBeNull();
+
+  await back();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dee');
+
+  await back();
+  await press('Discard');
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0),
+  );
 });

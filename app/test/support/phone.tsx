@@ -1,13 +1,17 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
   configure,
+  waitFor,
 } from '@testing-library/react-native';
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
 import {AppRegistry} from 'react-native';
+import {Loading} from '../../src/components/Loading';
+import {TAB_NAMES} from '../../src/navigation/declarations';
 
 // Only a failing test waits this long.
 configure({asyncUtilTimeout: 20_000});
@@ -51,3 +55,28 @@ export const type = async (label, text) =>
 
 export const press = async name =>
   fireEvent.press(await screen.findByRole('button', {name}));
+
+export const signIn = async ({url, logins}, role) => {
+  const {user, password, venue} = logins[role];
+  await type('Server address', url);
+  await press('Connect');
+  await type('E-mail', user.email);
+  await type('Password', password);
+  await press('Sign in');
+  await press(new RegExp(venue.name));
+};
+
+/** Opens a screen alone, and waits for its data. */
+export const openScreen = async (name, params) => {
+  const route = TAB_NAMES.includes(name)
+    ? {name: 'Tabs', params: {screen: name, params}}
+    : {name, params};
+  const [{props}] = screen.UNSAFE_root.findAll(
+    node => node.props.navigation?.reset,
+    {deep: false},
+  );
+  await act(async () => props.navigation.reset({routes: [route]}));
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(Loading).length).toBe(0),
+  );
+};
