@@ -141,7 +141,8 @@ const useStyles = themedStyles(palette => ({
   },
   drawing: {position: 'absolute', top: 0, left: 0},
   total: {marginHorizontal: -20},
-  legend: {flexGrow: 1, flexShrink: 1, flexBasis: 270, maxWidth: 420},
+  // With flexShrink too, a phone would ignore the basis and never wrap it.
+  legend: {flexGrow: 1, flexBasis: 270, maxWidth: 420},
   row: {minHeight: 34, paddingHorizontal: 4, borderRadius: radius.chip},
   touched: {backgroundColor: palette.tint},
   name: {flex: 1},

@@ -61,5 +61,6 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: 16,
     borderRadius: radius.panel,
   },
-  words: {flexGrow: 1, flexShrink: 1},
+  // With flexGrow, a tablet would give the banner its header's whole row.
+  words: {flexShrink: 1, marginRight: 'auto'},
 }));
