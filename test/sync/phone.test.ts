@@ -226,6 +226,13 @@ test('a phone whose storage is full says so, and never shows the sale', async ()
   expect([phone.book().sales.all(), await cashSales()]).toEqual([[], []]);
 });
 
+test('a queue of a thousand taps outlives a restart', async () => {
+  phone.network = networks.down;
+  for (let taps = 0; taps < 1000; taps++) await phone.count('men', 1);
+  await phone.restart().syncNow();
+  expect(headcount(phone.book(), FRIDAY).men).toBe(1000);
+});
+
 test('a phone far behind downloads in pages over a network that keeps failing', async () => {
   phone.network = networks.down;
   for (let batch = 0; batch < 21; batch++)
