@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {ROLES} from '@ropeline/core/permissions';
 import {range} from 'es-toolkit';
 import {SAMPLE_PASSWORD} from '../../dev/sample/people';
@@ -148,6 +149,8 @@ export const extremeVenue = async server => {
   const calledOff = await addEvent(club, {name: long('No Show by')});
   await buyTickets(server, calledOff, {quantity: 2});
   await club.owner.post(`/events/${calledOff.id}/cancel`);
-  await club.owner.post(`/events/${calledOff.id}/refunds`);
+  const refunds = `/events/${calledOff.id}/refunds`;
+  await club.owner.post(refunds);
+  await expect.poll(() => club.owner.get(refunds)).toMatchObject({failed: 2});
   return describeVenue(server, club.venue, PASSWORD);
 };

@@ -12,13 +12,16 @@ export type ScreenAction = {
   disabled?: boolean;
 };
 
-type Props = ScreenAction & {alwaysLabelled?: boolean};
+type Props = ScreenAction & {
+  variant?: 'main' | 'outlined';
+  alwaysLabelled?: boolean;
+};
 
 /** An icon in a header, with its label where a laptop has room for it. */
 export const HeaderButton = ({alwaysLabelled, ...action}: Props) => {
   const {rail} = useLayout();
   return rail || alwaysLabelled ? (
-    <Button {...action} variant="outlined" size="small" style={styles.pill} />
+    <Button variant="outlined" {...action} size="small" style={styles.pill} />
   ) : (
     <IconButton {...action} />
   );

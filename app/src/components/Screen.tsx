@@ -45,7 +45,8 @@ export const Screen = ({
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const {split} = useLayout();
-  const Header = useIsTopLevel() || band ? BandHeader : InnerHeader;
+  const hasBand = useIsTopLevel() || band;
+  const Header = hasBand ? BandHeader : InnerHeader;
   const column = [styles.column, {maxWidth: contentWidth[width]}];
   const buttons = mainAction && !split ? <Button {...mainAction} /> : footer;
 
@@ -58,7 +59,11 @@ export const Screen = ({
             <>
               {actions}
               {mainAction && split && (
-                <HeaderButton {...mainAction} alwaysLabelled />
+                <HeaderButton
+                  {...mainAction}
+                  variant={hasBand ? 'outlined' : 'main'}
+                  alwaysLabelled
+                />
               )}
             </>
           }

@@ -20,8 +20,8 @@ export const customers = {
     },
   },
   pick: {
-    title: 'Pick a customer',
-    message: 'Their visits, spend and history show here.',
+    title: 'Profiles show here',
+    message: 'Each has its visits, spend and history.',
   },
   known: {
     visits_one: '{{count}} visit, on {{night}}',

@@ -3,10 +3,10 @@ import Svg, {Path} from 'react-native-svg';
 import {officePalette} from '../../constants/theme';
 
 const BEAMS = [
-  'M8 104L0 0h14z',
-  'M8 104L30 0h20z',
-  'M92 104L50 0h20z',
-  'M92 104L86 0h14z',
+  'M8 104L-6 0h12z',
+  'M8 104L18 0h14z',
+  'M92 104L68 0h14z',
+  'M92 104L94 0h12z',
 ];
 
 /** Fills its parent with the beams of an opening night. */

@@ -11,6 +11,7 @@ import {SearchField} from '../../components/SearchField';
 import {Segments} from '../../components/Segments';
 import {usePickedRow} from '../../navigation/usePickedRow';
 import {useDebounced} from '../../utils/useDebounced';
+import {useLayout} from '../../utils/useLayout';
 import {CustomerDetail} from './CustomerDetail';
 import {CustomerRow} from './CustomerRow';
 
@@ -21,6 +22,9 @@ export const CustomersScreen = () => {
   const {pickedId, open} = usePickedRow('Customer');
   const search = useDebounced(typed.trim());
   const query = useCustomersInfiniteQuery({query: {search, mark}});
+
+  const {split} = useLayout();
+  const shownId = pickedId ?? query.data?.pages[0]?.items[0]?.id;
 
   const list = (
     <PagedList
@@ -47,7 +51,7 @@ export const CustomersScreen = () => {
       renderItem={customer => (
         <CustomerRow
           customer={customer}
-          selected={customer.id === pickedId}
+          selected={split && customer.id === shownId}
           onOpen={open}
         />
       )}
@@ -64,8 +68,8 @@ export const CustomersScreen = () => {
       }
     />
   );
-  const detail = pickedId ? (
-    <CustomerDetail key={pickedId} id={pickedId} />
+  const detail = shownId ? (
+    <CustomerDetail key={shownId} id={shownId} />
   ) : (
     <EmptyState
       picture="list"
@@ -76,7 +80,7 @@ export const CustomersScreen = () => {
 
   return (
     <Screen title={t('customers.title')} width="full" scroll={false}>
-      <ListDetail list={list} detail={detail} scroll={!pickedId} />
+      <ListDetail list={list} detail={detail} scroll={!shownId} />
     </Screen>
   );
 };

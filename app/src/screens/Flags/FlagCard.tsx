@@ -15,6 +15,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/IconBadge';
 import {Inline} from '../../components/Inline';
+import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {toast} from '../../components/toast';
 import {useAction} from '../../components/useAction';
@@ -54,16 +55,18 @@ export const FlagCard = memo(({flag}: Props) => {
       detail={format.dateTime(at)}
       action={<IconBadge icon={ICONS[kind]} />}
       style={styles.card}>
-      <Text>{flagSentence(flag, format)}</Text>
-      {handledAt !== null && (
-        <Text variant="small" tone="green">
-          {joinDetails(
-            t('flags.handledBy', {name: handledByName}),
-            format.dateTime(handledAt),
+      <Inline wrap>
+        <Stack gap={4} style={styles.words}>
+          <Text>{flagSentence(flag, format)}</Text>
+          {handledAt !== null && (
+            <Text variant="small" tone="green">
+              {joinDetails(
+                t('flags.handledBy', {name: handledByName}),
+                format.dateTime(handledAt),
+              )}
+            </Text>
           )}
-        </Text>
-      )}
-      <Inline gap={8}>
+        </Stack>
         <Button
           variant="outlined"
           size="small"
@@ -79,4 +82,5 @@ export const FlagCard = memo(({flag}: Props) => {
 
 const styles = StyleSheet.create({
   card: {gap: 12, marginHorizontal: GUTTER, marginTop: 12},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 320},
 });

@@ -29,6 +29,7 @@ export const FlagsScreen = ({route}: RouteProps<'Flags'>) => {
   return (
     <Screen
       title={t('flags.title')}
+      width="wide"
       scroll={false}
       toolbar={
         <>
