@@ -26,6 +26,9 @@ const countOffline = inTurn(
   page => text(page, /^Offline – /).waitFor(),
 );
 
+// Any taller, and the door would take a laptop for a tablet held upright.
+const tallest = 1200;
+
 export const doorScreens = [
   {
     screen: 'Door',
@@ -38,10 +41,11 @@ export const doorScreens = [
       search: inTurn(press('Find a guest'), find('ticket')),
     },
   },
-  {screen: 'Door', path: 'door/guests'},
+  {screen: 'Door', path: 'door/guests', tallest},
   {
     screen: 'Door',
     path: 'door/reservations',
+    tallest,
     states: {party: openParty, arrival: inTurn(openParty, press('Check in'))},
   },
   {

@@ -14,6 +14,7 @@ import {extremeVenue, newVenue, sampleVenue} from './venues';
 // npm run screens -- [pattern for names such as sample/door-ga] [--width 360]...
 
 const FOLDER = fileURLToPath(new URL('../../screens', import.meta.url));
+const UPRIGHT_TABLET = 1180;
 const VENUES = {sample: sampleVenue, new: newVenue, extreme: extremeVenue};
 
 const {values, positionals} = parseArgs({
@@ -55,7 +56,7 @@ const photographAt = async (width, sittings, browser, baseURL) => {
   for (const {start, shots} of sittings) {
     const page = await browser.newPage({
       baseURL,
-      viewport: {width, height: 800},
+      viewport: {width, height: width === 820 ? UPRIGHT_TABLET : 800},
       permissions: ['camera'],
       serviceWorkers: 'block',
     });

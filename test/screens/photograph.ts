@@ -19,11 +19,11 @@ const hiddenHeight = () => {
 };
 
 /** The app scrolls inside its window, so the window grows to show it all. */
-const shootWhole = async (page, tour, path) => {
+const shootWhole = async (page, tour, path, tallest = TALLEST) => {
   const window = page.viewportSize();
   const hidden = await page.evaluate(hiddenHeight);
   if (hidden > 0) {
-    const height = Math.min(window.height + hidden, TALLEST);
+    const height = Math.min(window.height + hidden, tallest);
     await page.setViewportSize({...window, height});
     await tour.settle();
   }
@@ -32,7 +32,7 @@ const shootWhole = async (page, tour, path) => {
 };
 
 const shotsOf = (entries, venue) =>
-  entries.flatMap(({path, states}) => {
+  entries.flatMap(({path, states, tallest}) => {
     const address = addressOf(path, venue);
     // A new venue has no rows to open a sheet on.
     const moves = Object.entries({'': null, ...(venue.rows.event && states)});
@@ -41,6 +41,7 @@ const shotsOf = (entries, venue) =>
           name: kebabCase(`${path} ${state}`),
           address,
           move,
+          tallest,
         }))
       : [];
   });
@@ -80,7 +81,7 @@ export const startSitting = async (page, venue, login) => {
   await (login ? signIn(page, login) : tour.load('/app/'));
 
   let isFresh = true;
-  return async ({address, move}, path) => {
+  return async ({address, move, tallest}, path) => {
     if (isFresh) await tour.open(address);
     else {
       // The last move may have left a sheet open, a form filled or the network off.
@@ -92,7 +93,7 @@ export const startSitting = async (page, venue, login) => {
       await move(page, venue);
       await tour.settle();
     }
-    await shootWhole(page, tour, path);
+    await shootWhole(page, tour, path, tallest);
   };
 };
 

@@ -82,5 +82,5 @@ export const FlagCard = memo(({flag}: Props) => {
 
 const styles = StyleSheet.create({
   card: {gap: 12, marginHorizontal: GUTTER, marginTop: 12},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 320},
+  words: {flexGrow: 1, flexBasis: 240},
 });
