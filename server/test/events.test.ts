@@ -385,3 +385,19 @@ test('events are grouped, searched and paged', async () => {
     [51, 52, 53, 54, 55].map(back => addNights(FRIDAY, -back)),
   );
 });
+
+test('a create or a copy that is sent again adds no second event', async () => {
+  const club = await openVenue(server);
+  const localId = randomUUID();
+  await draft(club.owner, {localId});
+  expect(await draft(club.owner, {localId, name: 'Corrected'})).toMatchObject({
+    name: 'Corrected',
+    ticketTypes: [general],
+  });
+  const copy = {localId: randomUUID(), night: addNights(SATURDAY, 7)};
+  await club.owner.post(`/events/${localId}/copy`, copy);
+  await club.owner.post(`/events/${localId}/copy`, copy);
+  expect(await club.rows('events')).toHaveLength(2);
+  const {owner: stranger} = await openVenue(server);
+  await expect(draft(stranger, {localId})).rejects.toThrow('gave 404');
+});

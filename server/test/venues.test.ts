@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {addCover, addEvent, addTicket} from '../../test/support/rows';
 import {FRIDAY, NEW_YORK} from '../../test/support/times';
@@ -74,4 +75,16 @@ test('the database refuses a door table written without the venue lock', async (
   await expect(
     server.db.deleteFrom('coverSchedules').execute(),
   ).rejects.toThrow('venue lock');
+});
+
+test('a create that is sent again adds no second venue', async () => {
+  const user = await addUser(server);
+  const venue = {...NEW_YORK, name: 'Cellar', localId: randomUUID()};
+  const first = await user.post('/venues', venue);
+  expect(await user.post('/venues', venue)).toEqual(first);
+  const changed = await user.call('POST', '/venues', {...venue, name: 'Attic'});
+  expect(changed.body.code).toBe('already_saved');
+  expect(await user.get('/venues')).toEqual([first]);
+  const stranger = await addUser(server);
+  await expect(stranger.post('/venues', venue)).rejects.toThrow('gave 404');
 });

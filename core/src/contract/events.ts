@@ -8,6 +8,7 @@ import {
   done,
   id,
   instant,
+  localId,
   name,
   night,
   page,
@@ -106,7 +107,9 @@ const eventChanges = eventFields
   .partial();
 export type EventChanges = z.infer<typeof eventChanges>;
 
-const newEvent = eventFields.partial({description: true, ticketTypes: true});
+const newEvent = eventFields
+  .partial({description: true, ticketTypes: true})
+  .extend({localId: localId.optional()});
 export type NewEvent = z.infer<typeof newEvent>;
 
 export const eventGroup = z.enum(['upcoming', 'past', 'draft'], 'invalid');
@@ -175,7 +178,7 @@ export const eventRoutes = {
     method: 'POST',
     path: '/events/:id/copy',
     summary: 'Copy an event to another night, as a draft',
-    body: z.object({night}),
+    body: z.object({night, localId: localId.optional()}),
   }),
   types: route({
     ...oneEvent,

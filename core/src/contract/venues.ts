@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {isCurrency} from '../money';
 import {isTimezone} from '../nights';
 import {ROLES} from '../permissions';
-import {clockTime, name, wholeNumber} from './fields';
+import {clockTime, localId, name, wholeNumber} from './fields';
 import {route} from './route';
 
 export const DEFAULT_NIGHT_CUTOFF = '06:00';
@@ -50,6 +50,7 @@ const newVenue = venueFields.extend({
     .optional()
     .describe("Phone numbers are read by it. Left out, the time zone's."),
   nightCutoff: clockTime.default(DEFAULT_NIGHT_CUTOFF),
+  localId: localId.optional(),
 });
 export type NewVenue = z.infer<typeof newVenue>;
 

@@ -40,7 +40,7 @@ export const events: Feature = ({serve, services}) => {
     saveEvent(actor, trx => editEvent(trx, actor, params.id, body)),
   );
   serve(eventRoutes.copy, ({actor, params, body}) =>
-    saveEvent(actor, trx => copyEvent(trx, actor, params.id, body.night)),
+    saveEvent(actor, trx => copyEvent(trx, actor, params.id, body)),
   );
   serve(eventRoutes.publish, ({actor, params}) =>
     saveEvent(actor, trx => publishEvent(trx, actor, params.id)),

@@ -8,9 +8,10 @@ import {timesOnNight} from '@ropeline/core/eventTimes';
 import {nightOf, toMillis} from '@ropeline/core/nights';
 import {searchTextOf} from '@ropeline/core/search';
 import {omit} from 'es-toolkit';
+import {randomUUID} from 'node:crypto';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
-import {conflict, invalid} from '../http/errors';
+import {conflict, found, invalid} from '../http/errors';
 import {findEvent} from './readEvents';
 import {openEdit, replaceTypes, typesOfEvent} from './saveTicketTypes';
 
@@ -27,16 +28,33 @@ const columnsOf = ({name, description, startsAt, endsAt}: NewEvent) => {
   };
 };
 
-export const createEvent = async (trx: Db, actor: Actor, fields: NewEvent) => {
-  const event = await trx
-    .insertInto('events')
-    .values({
-      ...columnsOf(fields),
-      venueId: actor.venue.id,
-      night: nightOf(fields.startsAt, actor.venue),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const createEvent = async (
+  trx: Db,
+  actor: Actor,
+  {localId: id = randomUUID(), ...fields}: NewEvent,
+) => {
+  const earlier = await trx
+    .selectFrom('events')
+    .select('id')
+    .where('venueId', '=', actor.venue.id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  // After a lost reply, the form may have been corrected before it was sent again.
+  if (earlier) return editEvent(trx, actor, id, fields);
+
+  const event = found(
+    await trx
+      .insertInto('events')
+      .values({
+        ...columnsOf(fields),
+        id,
+        venueId: actor.venue.id,
+        night: nightOf(fields.startsAt, actor.venue),
+      })
+      .onConflict(taken => taken.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirst(),
+  );
   await replaceTypes({trx, actor, event}, fields.ticketTypes ?? []);
   return event;
 };
@@ -80,7 +98,7 @@ export const copyEvent = async (
   trx: Db,
   actor: Actor,
   id: string,
-  night: string,
+  {night, localId}: {night: string; localId?: string},
 ) => {
   const event = await findEvent(trx, actor.venue.id, id);
   const ticketTypes = (await typesOfEvent(trx, id)).map(type =>
@@ -88,7 +106,7 @@ export const copyEvent = async (
   );
   const times = timesOnNight({...event, ticketTypes}, night, actor.venue);
   if (!instant.safeParse(times.endsAt).success) throw invalid({night: 'date'});
-  return createEvent(trx, actor, {...event, ...times});
+  return createEvent(trx, actor, {...event, ...times, localId});
 };
 
 export const deleteDraft = async (trx: Db, actor: Actor, id: string) => {

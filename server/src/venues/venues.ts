@@ -2,9 +2,10 @@ import type {User} from '@ropeline/core/contract/accounts';
 import type {NewVenue, VenueChanges} from '@ropeline/core/contract/venues';
 import {spansCutoff} from '@ropeline/core/covers';
 import {countryOfZone} from '@ropeline/core/nights';
+import {isEqual} from 'es-toolkit';
 import type {Actor} from '../accounts/authorize';
 import type {Db} from '../db/database';
-import {conflict, invalid} from '../http/errors';
+import {conflict, found, invalid} from '../http/errors';
 import {retimeHolds} from '../reservations/retimeHolds';
 import type {Services} from '../services';
 import {changeVenue, lockVenue} from './lock';
@@ -35,16 +36,30 @@ export const listMemberships = async (db: Db, user: User) => {
 export const createVenue = (
   {db, clock}: Pick<Services, 'db' | 'clock'>,
   user: User,
-  fields: NewVenue,
+  {localId, ...fields}: NewVenue,
 ) =>
   db.transaction().execute(async trx => {
+    const earlier = (await listMemberships(trx, user)).find(
+      ({venue}) => venue.id === localId,
+    );
+    if (earlier) {
+      if (isEqual(earlier.venue, {...earlier.venue, ...fields})) return earlier;
+      throw conflict(
+        'already_saved',
+        'This venue was saved before your last changes. Go back to open it, and edit it in Settings.',
+      );
+    }
+
     const country = fields.country ?? countryOfZone(fields.timezone);
     if (!country) throw invalid({country: 'required'});
-    const venue = await trx
-      .insertInto('venues')
-      .values({...fields, country, createdAt: clock.now()})
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const venue = found(
+      await trx
+        .insertInto('venues')
+        .values({...fields, id: localId, country, createdAt: clock.now()})
+        .onConflict(taken => taken.column('id').doNothing())
+        .returningAll()
+        .executeTakeFirst(),
+    );
     await trx
       .insertInto('venueSequences')
       .values({venueId: venue.id})

@@ -2,8 +2,9 @@ import {
   DEFAULT_NIGHT_CUTOFF,
   editableVenue,
 } from '@ropeline/core/contract/venues';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {useCreateVenueMutation} from '../../api/venues';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
@@ -17,6 +18,7 @@ export const CreateVenueScreen = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [createVenue] = useCreateVenueMutation();
+  const [localId] = useState(() => uuid());
   const form = useSchemaForm({
     schema: editableVenue,
     defaults: {
@@ -26,7 +28,9 @@ export const CreateVenueScreen = () => {
       capacity: null,
     },
     onSubmit: async ({capacity, ...body}) =>
-      dispatch(venueOpened(await createVenue({body}).unwrap())),
+      dispatch(
+        venueOpened(await createVenue({body: {...body, localId}}).unwrap()),
+      ),
   });
 
   const {watch, setValue} = form;

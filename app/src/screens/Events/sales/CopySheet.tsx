@@ -1,6 +1,7 @@
 import {eventRoutes, type VenueEvent} from '@ropeline/core/contract/events';
 import {addNights, nightsBetween} from '@ropeline/core/nights';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {useCopyEventMutation} from '../../../api/events';
 import {DateTimeField} from '../../../components/form/DateTimeField';
 import {FormSheet} from '../../../components/form/FormSheet';
@@ -30,7 +31,7 @@ export const CopySheet = ({event, onClose}: Props) => {
   const [copyEvent] = useCopyEventMutation();
   const form = useSchemaForm({
     schema: eventRoutes.copy.body,
-    defaults: {night: nextSuchNight(event.night, tonight)},
+    defaults: {localId: uuid(), night: nextSuchNight(event.night, tonight)},
     onSubmit: async body => {
       const {id, night} = await copyEvent({
         params: {id: event.id},
