@@ -1,7 +1,7 @@
 import type {OverlayProps} from '../Overlay';
 import {Sheet} from '../Sheet';
 import {SubmitButton} from './SubmitButton';
-import {useConfirmDiscard, useCloseGuard} from './useLeaveGuard';
+import {useConfirmDiscard, useLeaveGuard} from './useLeaveGuard';
 import type {Submission} from './useSchemaForm';
 
 type Props = Omit<OverlayProps, 'footer'> & {
@@ -19,7 +19,7 @@ export const FormSheet = ({
   ...sheet
 }: Props) => {
   const confirmDiscard = useConfirmDiscard();
-  useCloseGuard(form.unsaved);
+  useLeaveGuard(form.unsaved);
   const close = async () => {
     // Closing now would hide a failure and lose what was typed.
     if (form.busy) return;

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {isEqual, omitBy} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {
   get,
@@ -15,8 +16,11 @@ import {i18n} from '../../locales/i18n';
 type Options<Values extends FieldValues, Output> = {
   schema: z.ZodType<Output, Values>;
   defaults: NoInfer<DefaultValues<Values>>;
-  /** Throw, as `unwrap()` does, to show a failure and keep what was typed. */
-  onSubmit: (values: Output) => Promise<unknown>;
+  /**
+   * Throw, as `unwrap()` does, to show a failure and keep what was typed. An
+   * edit sends only `changes`, so that a colleague's edit of the rest stands.
+   */
+  onSubmit: (values: Output, changes: Partial<Output>) => Promise<unknown>;
 };
 
 /** What a form's frame and its submit button need to know. */
@@ -35,7 +39,10 @@ const fallbackMessage = ({input}: {input?: unknown}) =>
   input == null || input === '' ? 'required' : 'invalid';
 
 /** react-hook-form, checked by a schema from the contract and sent once. */
-export const useSchemaForm = <Values extends FieldValues, Output>({
+export const useSchemaForm = <
+  Values extends FieldValues,
+  Output extends FieldValues,
+>({
   schema,
   defaults,
   onSubmit,
@@ -61,8 +68,12 @@ export const useSchemaForm = <Values extends FieldValues, Output>({
   };
 
   const send = async (values: Output) => {
+    const opened = schema.safeParse(form.formState.defaultValues).data;
+    const changes = omitBy(values, (value, key) =>
+      isEqual(value, opened?.[key]),
+    );
     try {
-      await onSubmit(values);
+      await onSubmit(values, changes);
       form.reset(form.getValues(), {keepValues: true});
     } catch (error) {
       showFailure(error);

@@ -8,6 +8,8 @@ export const settings = {
     title: 'Venue details',
     hint: 'Name, time zone, capacity',
     capacity: 'Capacity',
+    notConverted:
+      'Prices are not converted: {{before}} becomes {{after}}. Check your covers, tickets and reservations afterwards.',
     capacityHint: 'With a capacity, the door also counts who is inside.',
     saved: 'Venue saved',
   },

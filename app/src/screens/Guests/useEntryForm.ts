@@ -3,7 +3,6 @@ import {
   type EntryFields,
   type GuestEntry,
 } from '@ropeline/core/contract/guests';
-import {pickBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
@@ -44,11 +43,11 @@ export const useEntryForm = ({entry, night, onDone}: EntryFormProps) => {
   const form = useSchemaForm({
     schema: entryFields,
     defaults,
-    onSubmit: async values => {
+    onSubmit: async (values, changes) => {
       if (entry) {
-        // Only what was changed here, so that a colleague's edit survives.
-        const body = pickBy(values, (value, key) => value !== defaults[key]);
-        if (defaults.allTime) body.night = values.night;
+        const body = defaults.allTime
+          ? {...changes, night: values.night}
+          : changes;
         await edit({params: {id: entry.id}, body}).unwrap();
         toast.success(t('common.saved'));
       } else {

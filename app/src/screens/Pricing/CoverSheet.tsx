@@ -44,9 +44,11 @@ export const CoverSheet = ({cover, onClose}: Props) => {
       toTime: nightCutoff,
       appliesTo: 'both',
     },
-    onSubmit: async body => {
+    onSubmit: async (body, changes) => {
       await (
-        cover ? editCover({params: {id: cover.id}, body}) : addCover({body})
+        cover
+          ? editCover({params: {id: cover.id}, body: changes})
+          : addCover({body})
       ).unwrap();
       toast.success(t('covers.saved'));
       onClose();

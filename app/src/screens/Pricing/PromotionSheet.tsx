@@ -4,6 +4,7 @@ import {
   type NewPromotion,
   type Promotion,
 } from '@ropeline/core/contract/pricing';
+import {pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -48,10 +49,16 @@ export const PromotionSheet = ({promotion, onClose}: Props) => {
       validTo: tonight,
       maxUses: null,
     },
-    onSubmit: async body => {
+    onSubmit: async (body, changes) => {
+      // A value means nothing without its kind.
+      const offer =
+        (changes.kind ?? changes.value) ? pick(body, ['kind', 'value']) : {};
       await (
         promotion
-          ? editPromotion({params: {id: promotion.id}, body})
+          ? editPromotion({
+              params: {id: promotion.id},
+              body: {...changes, ...offer},
+            })
           : addPromotion({body: {...body, localId}})
       ).unwrap();
       toast.success(t('promotions.saved'));

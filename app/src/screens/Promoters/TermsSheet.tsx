@@ -18,7 +18,8 @@ export const TermsSheet = ({promoter, onClose}: Props) => {
   const form = useSchemaForm({
     schema: promoterTerms,
     defaults: promoter,
-    onSubmit: async body => {
+    onSubmit: async (_values, changes) => {
+      const body = {...promoterTerms.parse(promoter), ...changes};
       await setTerms({params: {id: promoter.id}, body}).unwrap();
       toast.success(t('common.saved'));
       onClose();

@@ -1,28 +1,35 @@
 import {editableVenue} from '@ropeline/core/contract/venues';
+import {formatAmount} from '@ropeline/core/money';
 import {useTranslation} from 'react-i18next';
 import {useEditVenueMutation, useVenueDetailsQuery} from '../../api/venues';
 import {FormScreen} from '../../components/form/FormScreen';
 import {NumberField} from '../../components/form/NumberField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
+import {Notice} from '../../components/Notice';
 import {toast} from '../../components/toast';
 import {useGo} from '../../navigation/useGo';
 import {useVenue} from '../../store/hooks';
 import {VenueFields} from '../Accounts/VenueFields';
 
+const EXAMPLE_PRICE = 2000;
+
 export const EditVenueScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
+  const venue = useVenue();
   const {data: details} = useVenueDetailsQuery();
   const [editVenue] = useEditVenueMutation();
   const form = useSchemaForm({
     schema: editableVenue,
-    defaults: useVenue(),
-    onSubmit: async body => {
+    defaults: venue,
+    onSubmit: async (_values, body) => {
       await editVenue({body}).unwrap();
       toast.success(t('settings.venue.saved'));
       go.back();
     },
   });
+
+  const currency = form.watch('currency');
 
   return (
     <FormScreen
@@ -30,6 +37,15 @@ export const EditVenueScreen = () => {
       title={t('settings.venue.title')}
       submitLabel={t('common.save')}>
       <VenueFields form={form} currencyLocked={details?.currencyLocked} />
+      {currency !== venue.currency && (
+        <Notice
+          tone="amber"
+          message={t('settings.venue.notConverted', {
+            before: formatAmount(EXAMPLE_PRICE, venue.currency),
+            after: formatAmount(EXAMPLE_PRICE, currency),
+          })}
+        />
+      )}
       <NumberField
         form={form}
         name="capacity"

@@ -1,5 +1,4 @@
 import {staffRoutes, type StaffMember} from '@ropeline/core/contract/staff';
-import {pickBy} from 'es-toolkit';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
 import {useEditMemberMutation} from '../../api/staff';
@@ -22,9 +21,7 @@ export const MemberSheet = ({member, isLastOwner, onClose}: Props) => {
   const form = useSchemaForm({
     schema: staffRoutes.edit.body,
     defaults: {displayName: name, role},
-    onSubmit: async values => {
-      // So that a new name cannot undo someone else's change of role.
-      const body = pickBy(values, (value, key) => value !== member[key]);
+    onSubmit: async (_values, body) => {
       await editMember({params: {id}, body}).unwrap();
       toast.success(t('staff.member.saved'));
       onClose();

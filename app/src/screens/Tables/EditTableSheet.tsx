@@ -22,7 +22,7 @@ export const EditTableSheet = ({table, sections, onClose}: Props) => {
   const form = useSchemaForm({
     schema: tableRoutes.add.body,
     defaults: table,
-    onSubmit: async body => {
+    onSubmit: async (_values, body) => {
       await editTable({params: {id}, body}).unwrap();
       toast.success(t('tables.saved'));
       onClose();

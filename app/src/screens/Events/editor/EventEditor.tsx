@@ -2,11 +2,11 @@ import {
   MAX_TICKET_TYPES,
   type VenueEvent,
 } from '@ropeline/core/contract/events';
-import {isEqual, omitBy} from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {
   useCreateEventMutation,
   useEditEventMutation,
@@ -36,30 +36,27 @@ export const EventEditor = ({event}: Props) => {
   const [create] = useCreateEventMutation();
   const [edit] = useEditEventMutation();
   const schema = useMemo(() => eventFormFor(venue), [venue]);
-  const [opened] = useState(() => event && valuesOf(event, venue));
+  const [localId] = useState(() => uuid());
   const [ticketTypesVersion] = useState(event?.ticketTypesVersion);
 
   const form = useSchemaForm({
     schema,
-    defaults: opened ?? {
-      name: '',
-      description: '',
-      night: tonight,
-      startTime: '22:00',
-      endTime: '04:00',
-      endDate: null,
-      ticketTypes: [blankType(t('events.editor.firstType'))],
-    },
-    onSubmit: async body => {
+    defaults: event
+      ? valuesOf(event, venue)
+      : {
+          name: '',
+          description: '',
+          night: tonight,
+          startTime: '22:00',
+          endTime: '04:00',
+          endDate: null,
+          ticketTypes: [blankType(t('events.editor.firstType'))],
+        },
+    onSubmit: async (body, changes) => {
       if (!event) {
-        const {id} = await create({body}).unwrap();
+        const {id} = await create({body: {...body, localId}}).unwrap();
         return go.replace('TicketSales', {id});
       }
-      // What was left alone is not sent, so someone else's edit of it stands.
-      const before = schema.safeParse(opened).data;
-      const changes = omitBy(body, (value, key) =>
-        isEqual(value, before?.[key]),
-      );
       await edit({
         params: {id: event.id},
         body: {...changes, ticketTypesVersion},
