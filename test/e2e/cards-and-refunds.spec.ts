@@ -136,6 +136,22 @@ test('cash that replaces a card whose result never came is the only money kept',
     .toMatchObject([{amountCents: 1400}]);
 });
 
+test('an approval on the terminal outlives an outage and a restart', async ({
+  page,
+  club,
+}) => {
+  await turnOnTerminal(club);
+  await startCard(page, club, 2000);
+  await page.route('**/confirm', route => route.abort());
+  await answer(page, 'Approved');
+  await answer(page, 'Carry on');
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await expectSales(club, 'card 2000 pending');
+  await page.goto('/app/');
+  await expectSales(club, 'card 2000 paid');
+});
+
 test("staff confirm a card on the venue's own terminal", async ({
   page,
   club,

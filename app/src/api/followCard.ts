@@ -8,7 +8,7 @@ import {callApi} from './http';
 
 const POLL_MS = 1000;
 // The server answers within 5 seconds, so a longer silence is the network's.
-const patience = {timeout: 6000};
+const PATIENCE_MS = 6000;
 
 export type CardDecision = 'cancel' | 'approve' | 'decline';
 export type CardEnding = {sale: CardSale} | {refusal: ApiFailure};
@@ -25,27 +25,29 @@ const isRefusal = (error: unknown): error is ApiFailure =>
  */
 export const followCard = (
   body: NewCardSale,
+  headers: Record<string, string>,
   onPending: (answer: CardSale | null) => void,
 ) => {
   const params = {id: body.localId};
+  const options = {headers, timeout: PATIENCE_MS};
   let decision: CardDecision | undefined;
   let isSaved = false;
   let wake = () => {};
 
   const ask = () => {
     if (decision === 'cancel')
-      return callApi(cardSaleRoutes.cancel, {params}, patience);
+      return callApi(cardSaleRoutes.cancel, {params}, options);
     if (decision) {
       const approved = decision === 'approve';
       return callApi(
         cardSaleRoutes.confirm,
         {params, body: {approved}},
-        patience,
+        options,
       );
     }
     return isSaved
-      ? callApi(cardSaleRoutes.read, {params}, patience)
-      : callApi(cardSaleRoutes.start, {body}, patience);
+      ? callApi(cardSaleRoutes.read, {params}, options)
+      : callApi(cardSaleRoutes.start, {body}, options);
   };
 
   const pause = () =>

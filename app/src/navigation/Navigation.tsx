@@ -4,6 +4,7 @@ import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {officePalette} from '../constants/theme';
+import {useKeptApprovals} from '../screens/Payments/keptApprovals';
 import {useAppSelector} from '../store/hooks';
 import {selectMembership, type Session} from '../store/sessionSlice';
 import {TAB_NAMES, type NamedScreen} from './declarations';
@@ -12,6 +13,7 @@ import {Scene} from './Scene';
 import {memberScreens, signedOutScreens, venueChoiceScreens} from './screens';
 import {linking} from './linking';
 import {Tabs} from './Tabs';
+import {useAccessNotice} from './useAccessNotice';
 import {WindowFrame} from './WindowFrame';
 
 const Stack = createNativeStackNavigator();
@@ -47,6 +49,8 @@ const stackFor = ({serverUrl, token, memberships}: Session, home?: string) => {
 
 export const Navigation = () => {
   const {t} = useTranslation();
+  useAccessNotice();
+  useKeptApprovals();
   const session = useAppSelector(state => state.session);
   const role = useAppSelector(selectMembership)?.member.role;
   const entries = useMemo(

@@ -47,6 +47,8 @@ export const accounts = {
     question: 'Where are you working?',
     current: 'Current',
     create: 'Create a venue',
+    newRole: 'Your role is now {{role}}',
+    accessEnded: 'You no longer have access to {{name}}',
     emptyTitle: 'No venue yet',
     emptyMessage:
       'Create your own, or ask a manager to invite this e-mail address.',

@@ -87,7 +87,8 @@ export const payments = {
     silentTerminalHint: 'The server is not answering. Wait, or take cash.',
     unsaved: 'Paid, but not saved yet',
     unsavedHint:
-      'Do not charge again. Keep the app open, and it is saved when the connection returns.',
+      'Do not charge again. It is saved if the connection returns within 30 minutes.',
+    lost: 'The card for {{amount}} was not saved',
     carryOn: 'Carry on',
     paidLate: 'The earlier card for {{amount}} went through',
   },

@@ -6,8 +6,12 @@ import {
   type CardDecision,
   type CardEnding,
 } from '../../api/followCard';
+import {sessionHeaders} from '../../api/http';
 import {toast} from '../../components/toast';
+import {useDevice} from '../../device/useDevice';
+import {useAppStore, useMember} from '../../store/hooks';
 import {useFormat} from '../../store/useFormat';
+import {keepApproval} from './keptApprovals';
 
 /** Charges on mount. A card that is left undecided is cancelled. */
 export const useCardAttempt = (
@@ -16,15 +20,18 @@ export const useCardAttempt = (
 ) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const member = useMember();
+  const store = useAppStore();
+  const {askBeforeClosing} = useDevice();
   const [isAnswered, setAnswered] = useState<boolean>();
   const [saved, setSaved] = useState<CardSale>();
   const [decision, setDecision] = useState<CardDecision>();
   const card = useRef<ReturnType<typeof followCard>>(null);
   const isReplaced = useRef(false);
 
+  const amount = format.money(request.amountCents);
   const end = useEffectEvent(onEnd);
   const start = useEffectEvent(() => {
-    const amount = format.money(request.amountCents);
     const reportLate = (ending: CardEnding) => {
       if (isReplaced.current) return;
       if ('sale' in ending && ending.sale.status === 'paid')
@@ -34,14 +41,16 @@ export const useCardAttempt = (
     };
 
     let isShown = true;
-    const followed = followCard(request, answer => {
+    // The card may outlive this screen, and even the choice of venue.
+    const headers = sessionHeaders(store.getState().session);
+    const followed = followCard(request, headers, answer => {
       setAnswered(answer !== null);
       if (answer) setSaved(answer);
     });
     card.current = followed;
-    void followed.ending.then(ending =>
-      isShown ? end(ending) : reportLate(ending),
-    );
+    void followed.ending
+      .finally(askBeforeClosing())
+      .then(ending => (isShown ? end(ending) : reportLate(ending)));
     return () => {
       isShown = false;
       followed.decide('cancel');
@@ -57,6 +66,12 @@ export const useCardAttempt = (
     decide: (made: CardDecision) => {
       setDecision(earlier => earlier ?? made);
       card.current?.decide(made);
+      if (made === 'approve' && card.current)
+        keepApproval(
+          member,
+          {saleId: request.localId, amount},
+          card.current.ending,
+        );
     },
     /** The server undoes a replaced card, so its result is no news. */
     markReplaced: () => void (isReplaced.current = true),
