@@ -1,9 +1,10 @@
 import type {Route, RouteInput} from '@ropeline/core/contract/route';
+import {venueRoutes} from '@ropeline/core/contract/venues';
 import {DownloadRefusal} from '../device/DownloadRefusal';
 import {useDevice} from '../device/useDevice';
 import {useAppStore} from '../store/hooks';
 import {offlineFailure} from './failure';
-import {http, refusalIn, requestFor, sessionHeaders} from './http';
+import {callApi, http, refusalIn, requestFor, sessionHeaders} from './http';
 
 /** Saves or shares the file that a route streams. */
 export const useDownload = () => {
@@ -16,6 +17,8 @@ export const useDownload = () => {
   ) => {
     const {session, connection} = store.getState();
     if (!connection.online) throw offlineFailure();
+    // A download cannot tell a hang, a captive portal or an ended session, and this can.
+    await callApi(venueRoutes.list);
     await files
       .download({
         url: `${session.serverUrl}${http.getUri(requestFor(route, input))}`,

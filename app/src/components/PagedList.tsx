@@ -1,4 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
+import {useDebounced} from '../utils/useDebounced';
 import {List, type ListProps} from './List';
 import {QueryFallback, type QueryProgress} from './QueryFallback';
 
@@ -22,8 +23,10 @@ export const PagedList = <Item extends {id: string}>({
   ...list
 }: Props<Item>) => {
   const {isFetching, hasNextPage, fetchNextPage} = query;
-  // The last search's rows stay until the next one's have come.
-  const data = query.currentData ?? (isFetching ? query.data : undefined);
+  // The last rows bridge a quick answer. Any longer, and they would pass for it.
+  const isSlow = useDebounced(!query.currentData);
+  const data =
+    query.currentData ?? (isFetching && !isSlow ? query.data : undefined);
   const items = useMemo(
     () => data?.pages.flatMap(page => page.items) ?? [],
     [data],

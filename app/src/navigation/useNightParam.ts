@@ -5,17 +5,18 @@ import {useTonight} from '../store/clock';
 
 const withNight = z.object({night: nightSchema});
 
-/** The screen's `night` parameter. Without a valid one, it follows tonight. */
-export const useNightParam = () => {
+/** The screen's `night` parameter. Without a valid one, it is `usual`, or follows tonight. */
+export const useNightParam = (usual?: string) => {
   const navigation = useNavigation();
   const {params} = useRoute();
   const tonight = useTonight();
+  const fallback = usual ?? tonight;
   const setNight = (night: string) =>
     navigation.dispatch(
-      CommonActions.setParams({night: night === tonight ? undefined : night}),
+      CommonActions.setParams({night: night === fallback ? undefined : night}),
     );
   return [
-    withNight.safeParse(params).data?.night ?? tonight,
+    withNight.safeParse(params).data?.night ?? fallback,
     setNight,
   ] as const;
 };

@@ -1,9 +1,9 @@
 import {addListener} from '@reduxjs/toolkit';
+import type {Member} from '@ropeline/core/contract/venues';
 import {MINUTE_MS} from '@ropeline/core/nights';
 import {can} from '@ropeline/core/permissions';
 import {noop} from 'es-toolkit';
 import {useEffect, useRef, useState, type PropsWithChildren} from 'react';
-import {shallowEqual} from 'react-redux';
 import {callApi, sessionHeaders} from '../api/http';
 import {wipeCopies} from '../db/CopyStore';
 import {storage} from '../db/storage';
@@ -20,6 +20,10 @@ const callAs =
   (route, input) =>
     callApi(route, input, {headers: sessionHeaders({token, venueId})});
 
+/** A new name must not close the door under an open Charge. */
+const isSameSeat = (a?: Member, b?: Member) =>
+  a?.id === b?.id && a?.role === b?.role;
+
 /** Keeps the member's door running behind every screen, so that its queue always drains. */
 export const DoorProvider = ({children}: PropsWithChildren) => {
   const store = useAppStore();
@@ -27,7 +31,7 @@ export const DoorProvider = ({children}: PropsWithChildren) => {
   const member = useAppSelector(state => {
     const seat = selectMembership(state)?.member;
     return seat && can(seat.role, 'door.open') ? seat : undefined;
-  }, shallowEqual);
+  }, isSameSeat);
   const online = useOnline();
   const [door, setDoor] = useState<Door | null>(null);
   const closed = useRef(Promise.resolve());

@@ -112,9 +112,10 @@ export const headsDue = (book: Book, entry: DoorEntry, night: string) => {
   );
 };
 
-const isExpected = (party: Party) => {
-  if (party.source === 'ticket') return party.row.status === 'valid';
-  return party.source === 'guest_list' || isActiveReservation(party.row.status);
+const isExpected = ({source, row}: Party, night: string) => {
+  if (source === 'ticket') return row.status === 'valid';
+  if (source === 'guest_list') return isListedOn(row, night);
+  return row.night === night && isActiveReservation(row.status);
 };
 
 /** What a party's row shows, and what a swipe on it would do. */
@@ -131,7 +132,7 @@ export const partyState = (book: Book, party: Party, at: Instant) => {
   return {
     size,
     arrived,
-    awaited: isExpected(party) ? Math.max(0, size - arrived) : 0,
+    awaited: isExpected(party, night) ? Math.max(0, size - arrived) : 0,
     headsDue:
       party.source === 'guest_list' ? headsDue(book, party.row, night) : 0,
     lastArrivalAt: latest?.at ?? null,

@@ -114,6 +114,7 @@ export const door = {
   charge: {
     cover: 'Charge cover',
     noCoverHint: 'No cover is scheduled for this time, so nothing is due.',
+    split_zero: 'Nothing more is due.',
     split_one: '1 to pay. A man or a woman?',
     split_other: '{{count}} to pay. How many are men, and how many women?',
     all: {men: 'All men', women: 'All women'},
@@ -126,6 +127,7 @@ export const door = {
     promotion: 'Promotion',
     noPromotion: 'No promotion',
     noPromotionsHint: 'None is running tonight.',
+    priceChanged: 'The price has just changed. It was {{amount}}.',
     discount: '{{amount}} off',
     free: 'Record as free',
     paid: {cash: '{{amount}} paid in cash', card: '{{amount}} paid by card'},

@@ -11,6 +11,7 @@ import {Stack} from '../../components/Stack';
 import {GUTTER} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
 import {useNightParam} from '../../navigation/useNightParam';
+import {useTonight} from '../../store/clock';
 import {useLayout} from '../../utils/useLayout';
 import {DrawerList} from './DrawerList';
 import {DrawerPane} from './DrawerPane';
@@ -19,7 +20,9 @@ export const CloseOutScreen = () => {
   const {t} = useTranslation();
   const go = useGo();
   const {split} = useLayout();
-  const [night, setNight] = useNightParam();
+  // A count that runs past the cut-off stays on its night.
+  const [openedOn] = useState(useTonight());
+  const [night, setNight] = useNightParam(openedOn);
   const query = useDrawersQuery({params: {night}});
   const drawers = query.currentData ?? [];
 

@@ -19,6 +19,7 @@ import {useDebounced} from '../../utils/useDebounced';
 import {useLayout} from '../../utils/useLayout';
 import {PosterButton} from './PosterButton';
 import {TicketSales} from './sales/TicketSales';
+import {useShownEvent} from './useShownEvent';
 
 export const EventsScreen = () => {
   const {t} = useTranslation();
@@ -26,12 +27,11 @@ export const EventsScreen = () => {
   const {split} = useLayout();
   const [group, setGroup] = useState<EventGroup>('upcoming');
   const [typed, setTyped] = useState('');
-  const {pickedId, open} = usePickedRow('TicketSales');
   const search = useDebounced(typed).trim();
   const query = useEventsInfiniteQuery({query: search ? {search} : {group}});
 
-  const events = query.data?.pages.flatMap(page => page.items) ?? [];
-  const shown = events.find(event => event.id === pickedId) ?? events[0];
+  const events = query.currentData?.pages.flatMap(page => page.items);
+  const {shown, open} = useShownEvent(search || group, events);
 
   const create = {
     icon: Plus,
@@ -89,7 +89,7 @@ export const EventsScreen = () => {
       width="full"
       scroll={false}
       title={t('events.title')}
-      mainAction={(events.length > 0 || search !== '') && create}>
+      mainAction={(Boolean(events?.length) || search !== '') && create}>
       <ListDetail
         scroll={false}
         list={list}

@@ -1,10 +1,13 @@
+import {usePreventRemove} from '@react-navigation/native';
 import type {DoorSale} from '@ropeline/core/contract/doorRows';
 import type {SaleItem} from '@ropeline/core/contract/operations';
 import {quoteRefusal} from '@ropeline/core/door/quotes';
+import {noop} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
+import {useFormat} from '../../../store/useFormat';
 import {CardPayment} from '../../Payments/CardPayment';
 import {NoCoverSheet} from './NoCoverSheet';
 import {PayButtons} from './PayButtons';
@@ -36,13 +39,17 @@ export const ChargeSheet = ({
   ...given
 }: Props) => {
   const {t} = useTranslation();
+  const format = useFormat();
   const [promotionId, setPromotionId] = useState(given.promotionId ?? null);
   const till = useTill({item, promotionId}, sale => {
     onPaid?.(sale);
     onClose();
   });
 
-  const {quote} = till;
+  // A browser's Back button would cancel the card.
+  usePreventRemove(till.card !== null, noop);
+
+  const {quote, formerCents} = till;
   const {amountCents = 0, discountCents = 0, heads = 0} = quote?.figures ?? {};
   const refusal = quoteRefusal(quote, amountCents);
   const problem = refusal ? t(`queue.refusals.${refusal}`) : till.failure;
@@ -65,6 +72,14 @@ export const ChargeSheet = ({
       footer={
         <>
           {problem && !till.busy && <Notice tone="red" message={problem} />}
+          {formerCents !== null && (
+            <Notice
+              tone="amber"
+              message={t('door.charge.priceChanged', {
+                amount: format.money(formerCents),
+              })}
+            />
+          )}
           <Total amountCents={amountCents} discountCents={discountCents} />
           <PayButtons
             isFree={heads > 0 && amountCents === 0}

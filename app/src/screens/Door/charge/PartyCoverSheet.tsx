@@ -10,10 +10,14 @@ import {HeadSteppers} from './HeadSteppers';
 
 type Props = {entryId: string; name: string; due: number; onClose: () => void};
 
+const NOBODY = {men: 0, women: 0};
+
 /** Asks how the heads that are due split. Those left out stay unpaid. */
 export const PartyCoverSheet = ({entryId, name, due, onClose}: Props) => {
   const {t} = useTranslation();
-  const [heads, setHeads] = useState({men: 0, women: 0});
+  const [placed, setHeads] = useState(NOBODY);
+  // Another door may take this party's cover meanwhile.
+  const heads = placed.men + placed.women > due ? NOBODY : placed;
 
   // Once all are placed, one more of these is one fewer of the others.
   const place = (who: Gender, count: number) => {

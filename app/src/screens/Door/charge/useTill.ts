@@ -31,6 +31,9 @@ export const useTill = (goods: Goods, onPaid: (sale: DoorSale) => void) => {
   const [failure, setFailure] = useState<{goods: Goods; message: string}>();
   const quote = quoteSale(useLiveBook(), {...goods, ...attempt}, useNow());
   const bill = {...goods, amountCents: quote?.figures.amountCents ?? 0};
+  const [first, setFirst] = useState({goods, amountCents: bill.amountCents});
+  if (!isEqual(first.goods, goods))
+    setFirst({goods, amountCents: bill.amountCents});
 
   const finish = (sale: DoorSale) => {
     feedback.signal('admitted');
@@ -63,6 +66,9 @@ export const useTill = (goods: Goods, onPaid: (sale: DoorSale) => void) => {
 
   return {
     quote,
+    /** What the same goods cost when staff first saw them, if that has changed. */
+    formerCents:
+      first.amountCents === bill.amountCents ? null : first.amountCents,
     busy: cash.busy,
     failure: isEqual(failure?.goods, goods) ? failure?.message : undefined,
     takeCash: () => cash.run({...bill, ...attempt}),
