@@ -48,7 +48,7 @@ test.each([
 });
 
 test('a new phone finds its server, signs in, scans a ticket and knows it after a restart', async () => {
-  const [code] = server.unusedCodes;
+  const {code} = server.ticket;
   const firstLaunch = launchApp();
   await signIn(server, 'door');
   await scan(code);
@@ -68,16 +68,16 @@ test('a new phone finds its server, signs in, scans a ticket and knows it after 
 });
 
 test('every screen draws on a phone', async () => {
-  const {rows} = server;
+  const {ticket, reservation} = server;
   const params = {
-    CashDrawer: {memberId: rows.cashier.id},
-    Customer: {id: rows.customer.id},
-    Promoter: {id: rows.promoter.id},
-    Reservation: {id: rows.reservation.id},
-    Sale: {id: rows.sale.id},
-    Ticket: {id: rows.ticket.id},
-    TicketImport: {eventId: rows.event.id},
-    TicketSales: {id: rows.event.id},
+    CashDrawer: {memberId: server.cashierId},
+    Customer: {id: reservation.customerId},
+    Promoter: {id: server.promoterId},
+    Reservation: {id: reservation.id},
+    Sale: {id: server.saleId},
+    Ticket: {id: ticket.id},
+    TicketImport: {eventId: ticket.eventId},
+    TicketSales: {id: ticket.eventId},
   };
   const stops = [
     ...memberScreens.map(({name}) => [name, params[name]]),

@@ -11,6 +11,7 @@ import {once} from 'node:events';
 import path from 'node:path';
 import {AppRegistry} from 'react-native';
 import {Loading} from '../../src/components/Loading';
+import {QueryFallback} from '../../src/components/QueryFallback';
 import {TAB_NAMES} from '../../src/navigation/declarations';
 
 // Only a failing test waits this long.
@@ -56,14 +57,13 @@ export const type = async (label, text) =>
 export const press = async name =>
   fireEvent.press(await screen.findByRole('button', {name}));
 
-export const signIn = async ({url, logins}, role) => {
-  const {user, password, venue} = logins[role];
+export const signIn = async ({url, emails, password, venueName}, role) => {
   await type('Server address', url);
   await press('Connect');
-  await type('E-mail', user.email);
+  await type('E-mail', emails[role]);
   await type('Password', password);
   await press('Sign in');
-  await press(new RegExp(venue.name));
+  await press(new RegExp(venueName));
 };
 
 /** Opens a screen alone, and waits for its data. */
@@ -77,6 +77,10 @@ export const openScreen = async (name, params) => {
   );
   await act(async () => props.navigation.reset({routes: [route]}));
   await waitFor(() =>
-    expect(screen.UNSAFE_queryAllByType(Loading).length).toBe(0),
+    expect(
+      [Loading, QueryFallback].flatMap(part =>
+        screen.UNSAFE_queryAllByType(part),
+      ).length,
+    ).toBe(0),
   );
 };
