@@ -9,6 +9,7 @@ import {
   fillIn,
   group,
   LAPTOP,
+  openTab,
   signIn,
   text,
 } from './support/actions';
@@ -63,6 +64,17 @@ test('office work outlasts a colleague, Back and the cut-off', async ({
   await expect(text(page, 'No drafts')).toBeVisible();
   await expect(group(page, 'Checkout link')).toBeVisible();
 
+  await openTab(page, 'Guests');
+  await fillIn(page, {Name: 'Half typed'});
+  await page.setViewportSize({width: 390, height: 844});
+  await expect(field(page, 'Name')).toBeHidden();
+  await page.setViewportSize(LAPTOP);
+  await openTab(page, 'Events');
+  await button(page, /^Comp tickets/).click();
+  await page.goBack();
+  await expect(field(page, 'Name')).toHaveValue('Half typed');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   await page.goto('/app/settings');
   await button(page, /^Cover schedules/).click();
   await button(page, /^Fri/).click();
@@ -78,4 +90,19 @@ test('office work outlasts a colleague, Back and the cut-off', async ({
   await fillIn(page, {Note: 'Counted twice'});
   await passCutoff(page, club);
   await expect(field(page, 'Note')).toHaveValue('Counted twice');
+});
+
+test('a sign-out that the server never hears of ends the other tabs too', async ({
+  page,
+  context,
+  club,
+}) => {
+  await signIn(page, club.owner, 'more');
+  const second = await context.newPage();
+  await second.goto('/app/sales/mistyped');
+  await expect(text(second, 'Nothing here')).toBeVisible();
+  await page.route('**/auth/sign-out', route => route.abort());
+  await button(page, 'Sign out').click();
+  await answer(page, 'Sign out');
+  await expect(button(second, 'Sign in')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {themedStyles} from '../constants/palette';
 import {GUTTER} from '../constants/theme';
@@ -15,11 +15,14 @@ type Props = {
 export const ListDetail = ({list, detail, scroll = true}: Props) => {
   const styles = useStyles();
   const {split} = useLayout();
+  // Turning a tablet must not lose what was typed in the detail.
+  const [wasSplit, setWasSplit] = useState(split);
+  if (split && !wasSplit) setWasSplit(true);
   return (
     <View style={styles.panes}>
       <View style={split ? styles.list : styles.onlyList}>{list}</View>
-      {split && (
-        <View style={styles.detail}>
+      {wasSplit && (
+        <View style={split ? styles.detail : styles.hidden}>
           {scroll ? (
             <ScrollView
               tabIndex={0}
@@ -39,6 +42,7 @@ export const ListDetail = ({list, detail, scroll = true}: Props) => {
 const useStyles = themedStyles(palette => ({
   panes: {flex: 1, flexDirection: 'row'},
   onlyList: {flex: 1},
+  hidden: {display: 'none'},
   list: {
     width: '35%',
     minWidth: 344,

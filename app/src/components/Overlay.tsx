@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {use, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {InViewContext} from '../api/keptLive';
 import {themedStyles} from '../constants/palette';
 import {GUTTER, radius, shadow} from '../constants/theme';
 import {useDevice} from '../device/useDevice';
@@ -45,6 +46,8 @@ export const Overlay = ({
   const styles = useStyles();
   const {Layer} = useDevice();
   const insets = useSafeAreaInsets();
+  // A browser's Back button can leave its tab, where it then waits.
+  if (!use(InViewContext)) return null;
   const atBottom = placement === 'bottom';
 
   return (

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {failedWith, isOffline, messageOf} from '../api/failure';
+import {ApiFailure, failedWith, isOffline, messageOf} from '../api/failure';
 import {EmptyState} from './EmptyState';
 import {Loading} from './Loading';
 
@@ -10,6 +10,9 @@ export type QueryProgress = {
 };
 
 type Props = {query: QueryProgress};
+
+const isMistypedLink = (error: unknown) =>
+  error instanceof ApiFailure && 'id' in error.fields;
 
 /** What shows while a query has no data: that it loads, or why it did not. */
 export const QueryFallback = ({query: {error, isFetching, refetch}}: Props) => {
@@ -24,7 +27,7 @@ export const QueryFallback = ({query: {error, isFetching, refetch}}: Props) => {
       />
     );
   }
-  if (failedWith(error, 404)) {
+  if (failedWith(error, 404) || isMistypedLink(error)) {
     return (
       <EmptyState
         picture="search"

@@ -9,6 +9,11 @@ import {browserPrinters} from './browserPrinters';
 
 const TOKEN_KEY = 'ropeline.signIn';
 
+// Signing out in one tab ends the others, also when the server cannot tell them.
+addEventListener('storage', ({key, oldValue}) => {
+  if (key === TOKEN_KEY && oldValue) location.reload();
+});
+
 const keepAwake = () => {
   let lock: Promise<WakeLockSentinel | void> | undefined;
   // A browser lets go of the lock whenever the page is hidden.

@@ -14,7 +14,6 @@ import {Segments} from '../../components/Segments';
 import {Stack} from '../../components/Stack';
 import {GUTTER} from '../../constants/theme';
 import {useGo} from '../../navigation/useGo';
-import {usePickedRow} from '../../navigation/usePickedRow';
 import {useDebounced} from '../../utils/useDebounced';
 import {useLayout} from '../../utils/useLayout';
 import {PosterButton} from './PosterButton';
