@@ -54,8 +54,12 @@ test('the counter keeps a capacity over all entrances and doors', async ({
 
   await button(office, 'Back in').click();
   await expectFigure(page, 'Inside', '9 of 10');
-  await expect(group(office, 'Tonight, all doors')).toContainText('Came in10');
+  await expect(group(office, 'Tonight, all doors')).toContainText(
+    'Attendance10',
+  );
   await button(page, 'Remove a man').click();
   await expectFigure(office, 'Inside', '8 of 10');
-  await expect(group(office, 'Tonight, all doors')).toContainText('Came in9');
+  await expect(group(office, 'Tonight, all doors')).toContainText(
+    'Attendance9',
+  );
 });

@@ -20,7 +20,7 @@ export const SETTINGS_MENUS = [
 export type Menu =
   (typeof MORE_MENUS)[number] | (typeof SETTINGS_MENUS)[number];
 
-export type Listing = {
+type Listing = {
   in: Menu | 'tabs';
   icon: LucideIcon;
   order: number;
