@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {useMemo} from 'react';
 import {themedStyles, usePalette} from '../constants/palette';
 import {radius} from '../constants/theme';
 import {Touchable} from './Touchable';
@@ -25,6 +26,12 @@ export const IconButton = ({
     main: palette.onAccent,
     quiet: palette.secondary,
   }[variant];
+  const size = palette.target / 2;
+  // A list's rows are reused for other people, and their icons need not be drawn again.
+  const picture = useMemo(
+    () => <Icon size={size} color={color} />,
+    [Icon, size, color],
+  );
 
   return (
     <Touchable
@@ -32,7 +39,7 @@ export const IconButton = ({
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}>
-      <Icon size={palette.target / 2} color={color} />
+      {picture}
     </Touchable>
   );
 };

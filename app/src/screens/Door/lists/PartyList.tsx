@@ -93,7 +93,7 @@ export const PartyList = ({
         ListHeaderComponent={searching || parties.length === 0 ? null : header}
         ListEmptyComponent={searching ? <NoMatches /> : empty}
         // Each keystroke draws the rows anew, so few beyond those in view.
-        drawDistance={searching ? ONE_ROW : undefined}
+        drawDistance={ONE_ROW}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
