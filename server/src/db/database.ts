@@ -1,6 +1,5 @@
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import {withPreparedStatements} from './prepared';
 import type {AccountTables} from './tables/accounts';
 import type {CloseOutTables} from './tables/closeOuts';
@@ -60,7 +59,6 @@ export const openPool = (
   return new Kysely({
     dialect: new PostgresDialect({
       pool: withPreparedStatements(pool),
-      cursor: Cursor,
     }),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
