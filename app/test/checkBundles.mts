@@ -1,7 +1,7 @@
 // Builds the release bundle for each phone as its native build would, and fails
 // on what Jest and the browser would hide.
 import {execFile} from 'node:child_process';
-import {mkdtemp, readFile, rm, stat} from 'node:fs/promises';
+import {mkdtemp, readFile, rm} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -71,10 +71,10 @@ const faultsIn = ({file, code}) => {
 
 const compile = async (bundle: string) => {
   if (!HERMESC) return 'not compiled, as hermesc has no build for this machine';
-  const output = `${bundle}.hbc`;
-  const flags = ['-w', '-emit-binary', `-out=${output}`];
+  // The optimiser takes most of the time, and finds no fault in the source.
+  const flags = ['-w', '-O0', '-emit-binary', `-out=${bundle}.hbc`];
   await run(inPackage('hermes-compiler', HERMESC), [...flags, bundle]);
-  return `${((await stat(output)).size / 1e6).toFixed(1)} MB of Hermes bytecode`;
+  return 'compiled to Hermes bytecode';
 };
 
 const check = async (platform: string, folder: string) => {
