@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {addCover, addEvent, addTicket} from '../../test/support/rows';
+import {
+  addCover,
+  addEvent,
+  addPromotion,
+  addTicket,
+} from '../../test/support/rows';
 import {FRIDAY, NEW_YORK} from '../../test/support/times';
 import {addUser, openVenue} from '../../test/support/venue';
 import {useServer} from './useServer';
@@ -58,6 +63,19 @@ test('the currency locks at the first Sale, and a new zone moves no stored night
   });
   expect(await club.rows('sales')).toMatchObject([{night: FRIDAY}]);
   expect(await club.rows('events')).toMatchObject([{night: FRIDAY}]);
+});
+
+test('prices keep their figures in a currency with other decimals', async () => {
+  const club = await openVenue(server);
+  await addCover(club);
+  await addEvent(club, {priceCents: 1999});
+  await addPromotion(club);
+  await club.owner.patch('/venue', {currency: 'JPY'});
+  expect(await club.rows('coverSchedules')).toMatchObject([
+    {priceMenCents: 20, priceWomenCents: 10},
+  ]);
+  expect(await club.rows('ticketTypes')).toMatchObject([{priceCents: 20}]);
+  expect(await club.rows('promotions')).toMatchObject([{value: 50}]);
 });
 
 test('a cut-off inside a cover window is refused', async () => {

@@ -1,11 +1,7 @@
 import {venueRoutes} from '@ropeline/core/contract/venues';
 import type {Feature} from '../services';
-import {
-  createVenue,
-  editVenue,
-  isCurrencyLocked,
-  listMemberships,
-} from './venues';
+import {isCurrencyLocked} from './currency';
+import {createVenue, editVenue, listMemberships} from './venues';
 
 export const venues: Feature = ({serve, services}) => {
   serve(venueRoutes.list, ({user}) => listMemberships(services.db, user));

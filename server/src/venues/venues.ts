@@ -8,6 +8,7 @@ import type {Db} from '../db/database';
 import {conflict, found, invalid} from '../http/errors';
 import {retimeHolds} from '../reservations/retimeHolds';
 import type {Services} from '../services';
+import {carryPricesOver} from './currency';
 import {changeVenue, lockVenue} from './lock';
 
 export const listMemberships = async (db: Db, user: User) => {
@@ -78,18 +79,6 @@ export const createVenue = (
     return {venue, member};
   });
 
-/** A hold counts as well: its buyer is about to pay in this currency. */
-export const isCurrencyLocked = async (db: Db, venueId: string) => {
-  const anyOf = (table: 'sales' | 'ticketHolds') =>
-    db.selectFrom(table).select('venueId').where('venueId', '=', venueId);
-  return Boolean(
-    await anyOf('sales')
-      .unionAll(anyOf('ticketHolds'))
-      .limit(1)
-      .executeTakeFirst(),
-  );
-};
-
 export const editVenue = (
   services: Services,
   actor: Actor,
@@ -97,16 +86,9 @@ export const editVenue = (
 ) =>
   changeVenue(services, actor.venue.id, async trx => {
     const {venue} = actor;
-    const {name, currency, nightCutoff} = {...venue, ...changes};
-    if (
-      currency !== venue.currency &&
-      (await isCurrencyLocked(trx, venue.id))
-    ) {
-      throw conflict(
-        'currency_locked',
-        'The currency cannot change after the first sale.',
-      );
-    }
+    const {name, nightCutoff} = {...venue, ...changes};
+    if (changes.currency)
+      await carryPricesOver(trx, venue.id, changes.currency);
     const windows = await trx
       .selectFrom('coverSchedules')
       .select(['fromTime', 'toTime'])

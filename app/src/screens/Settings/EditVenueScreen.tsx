@@ -1,5 +1,5 @@
 import {editableVenue} from '@ropeline/core/contract/venues';
-import {formatAmount} from '@ropeline/core/money';
+import {decimalsOf, formatAmount} from '@ropeline/core/money';
 import {useTranslation} from 'react-i18next';
 import {useEditVenueMutation, useVenueDetailsQuery} from '../../api/venues';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -11,7 +11,8 @@ import {useGo} from '../../navigation/useGo';
 import {useVenue} from '../../store/hooks';
 import {VenueFields} from '../Accounts/VenueFields';
 
-const EXAMPLE_PRICE = 2000;
+const twentyIn = (currency: string) =>
+  formatAmount(20 * 10 ** decimalsOf(currency), currency);
 
 export const EditVenueScreen = () => {
   const {t} = useTranslation();
@@ -41,8 +42,8 @@ export const EditVenueScreen = () => {
         <Notice
           tone="amber"
           message={t('settings.venue.notConverted', {
-            before: formatAmount(EXAMPLE_PRICE, venue.currency),
-            after: formatAmount(EXAMPLE_PRICE, currency),
+            before: twentyIn(venue.currency),
+            after: twentyIn(currency),
           })}
         />
       )}
