@@ -63,7 +63,9 @@ export const SideRail = ({state}: Props) => {
       aria-label={t('navigation.main')}
       style={[styles.rail, {paddingTop: top, paddingBottom: bottom}]}>
       <Inline style={styles.brand}>
-        <Mark size={40} />
+        <View>
+          <Mark size={40} />
+        </View>
         <Text variant="strong" numberOfLines={2} style={styles.fill}>
           {venue.name}
         </Text>
