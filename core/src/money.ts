@@ -14,7 +14,7 @@ const decimalsByCode = new Map(
 export const isCurrency = (code: string) => decimalsByCode.has(code);
 
 /** ISO 4217's decimals, from which `Intl` differs for HUF and IDR. */
-const decimalsOf = (currency: string) => {
+export const decimalsOf = (currency: string) => {
   const decimals = decimalsByCode.get(currency);
   if (decimals === undefined) throw new Error(`Unknown currency: ${currency}`);
   return decimals;
