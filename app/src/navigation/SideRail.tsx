@@ -63,9 +63,7 @@ export const SideRail = ({state}: Props) => {
       aria-label={t('navigation.main')}
       style={[styles.rail, {paddingTop: top, paddingBottom: bottom}]}>
       <Inline style={styles.brand}>
-        <View>
-          <Mark size={40} />
-        </View>
+        <Mark size={40} />
         <Text variant="strong" numberOfLines={2} style={styles.fill}>
           {venue.name}
         </Text>
@@ -119,7 +117,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.panel,
   },
   brand: {minHeight: 80, paddingHorizontal: 16},
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
   items: {paddingHorizontal: 12, paddingBottom: 12},
   divider: {height: 1, margin: 8, backgroundColor: palette.outline},
   member: {
