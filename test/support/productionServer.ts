@@ -1,12 +1,14 @@
 import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
+import manifest from '../../package.json';
 import {openPool} from '../../server/src/db/database';
 import {apiClient} from './apiClient';
 import {eventually} from './eventually';
 import {freePort} from './freePort';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const [, ...START_ARGUMENTS] = manifest.scripts.start.split(' ');
 
 export const buildWorkspace = name =>
   execFileSync('npm', ['run', '--silent', 'build', '-w', name], {cwd: ROOT});
@@ -31,7 +33,7 @@ export const startProductionServer = async settings => {
   process.on('exit', () => child.kill('SIGKILL'));
 
   const start = async () => {
-    child = spawn(process.execPath, ['server/dist/main.js'], {
+    child = spawn(process.execPath, START_ARGUMENTS, {
       cwd: ROOT,
       env,
       stdio: ['ignore', 'ignore', 'inherit'],
