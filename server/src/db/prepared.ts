@@ -33,10 +33,8 @@ export const withPreparedStatements = (pool: pg.Pool): PostgresPool => ({
   end: () => pool.end(),
   connect: async () => {
     const client = await pool.connect();
-    const query = (text: string | pg.Submittable, values?: unknown[]) =>
-      typeof text === 'string'
-        ? client.query({name: statementNames.get(text), text, values})
-        : client.query(text);
+    const query = (text: string, values?: unknown[]) =>
+      client.query({name: statementNames.get(text), text, values});
     return {
       query,
       release: () => client.release(),

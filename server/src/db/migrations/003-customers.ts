@@ -14,6 +14,7 @@ create table customers (
   unique (venue_id, phone)
 );
 create index on customers (venue_id, search_text, id) where erased_at is null;
+create index on customers (venue_id) where erased_at is not null;
 -- The write that fills the pending list must empty it, so a long one would stall a door.
 create index on customers using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 128);
 create index on customers (venue_id) where search_text ~ '^[a-z ]*[^a-z #]';
