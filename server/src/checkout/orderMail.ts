@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit';
+import {compact, delay} from 'es-toolkit';
 import {runPrepared} from '../db/prepared';
 import {renderView} from '../http/views';
 import type {Services} from '../services';
@@ -8,6 +8,8 @@ import {readOrder, type Order} from './readOrder';
 
 /** Also the most SMTP connections that one process opens for buyers. */
 const SENT_AT_ONCE = 16;
+// Composed all at once, a batch's mails would keep a scan waiting.
+const STAGGER_MS = 6;
 const MAX_ATTEMPTS = 14;
 
 /** Tells the buyer how the order stands now. */
@@ -61,12 +63,15 @@ const CLAIM = `
 const MARK_SENT =
   'update orders set mail_due_at = null where id = $1 and mail_attempts = $2';
 
-type Claim = {id: string; mailAttempts: number};
+type Claim = {id: string; mailAttempts: number; place: number};
 
-export const claimDueMail = ({db, clock}: Services) =>
-  runPrepared<Claim>(db, CLAIM, [clock.now()]);
+export const claimDueMail = async ({db, clock}: Services) =>
+  (await runPrepared<Omit<Claim, 'place'>>(db, CLAIM, [clock.now()])).map(
+    (claim, place) => ({...claim, place}),
+  );
 
 export const sendDueMail = async (services: Services, claim: Claim) => {
+  await delay(claim.place * STAGGER_MS);
   await mailOrder(services, await readOrder(services.db, claim.id));
   await runPrepared(services.db, MARK_SENT, [claim.id, claim.mailAttempts]);
 };
