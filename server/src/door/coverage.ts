@@ -1,5 +1,6 @@
 import type {SetName} from '@ropeline/core/contract/doorRows';
-import {nightOf, nightStart} from '@ropeline/core/nights';
+import {nightOf, nightStart, type VenueClock} from '@ropeline/core/nights';
+import {memoize} from 'es-toolkit';
 import type {Actor} from '../accounts/authorize';
 
 // A copy covers tonight, the next night, and any event that runs into tonight.
@@ -12,9 +13,14 @@ export const COVERAGE = `
       and ends_at > $3
   )`;
 
+const startOf = memoize(
+  ([night, clock]: [string, VenueClock]) => nightStart(night, clock).toJSON(),
+  {getCacheKey: ([night, clock]) => night + clock.nightCutoff + clock.timezone},
+);
+
 export const coverageValues = ({venue, member, now}: Actor) => {
   const tonight = nightOf(now, venue);
-  return [venue.id, tonight, nightStart(tonight, venue), member.id];
+  return [venue.id, tonight, startOf([tonight, venue]), member.id];
 };
 
 const IN_NIGHTS =

@@ -5,7 +5,7 @@ import {Book} from '@ropeline/core/door/Book';
 import type {SaleRequest} from '@ropeline/core/door/quotes';
 import {nightOf} from '@ropeline/core/nights';
 import {candidateHashes} from '@ropeline/core/ticketCodes';
-import {compact} from 'es-toolkit';
+import {compact, memoize, without} from 'es-toolkit';
 import type {Db} from '../db/database';
 import {runPrepared} from '../db/prepared';
 import {lockStock} from '../events/stock';
@@ -68,7 +68,9 @@ const inList = (column: string, list: string) =>
   `${column} = any((select ids from ${list})::uuid[])`;
 
 // Ids are gathered by their own indexes, and only then held against the venue.
-const READ = `
+// The planner drops each part whose `others` is false, which saves setting it up.
+const readStatement = memoize(
+  (others: boolean) => `
   with refs as materialized (
     select $4::uuid[]
       || array(select id from tickets where code_hash = any($3))
@@ -87,16 +89,17 @@ const READ = `
       from operations where venue_id = $1 and local_id = any($2)) as seen,
     (select coalesce(json_agg(r), '[]') from (
       select night, sum(men) as men, sum(women) as women from door_totals
-      where venue_id = $1 and night = any($10) group by 1) r) as ga_counts,
+      where ${others} and venue_id = $1 and night = any($10) group by 1) r) as ga_counts,
     ${rowsAsJson('tickets', inList('id', 'refs'))} as tickets,
-    ${rowsAsJson('entries', inList('id', 'refs'))} as entries,
-    ${rowsAsJson('reservations', inList('id', 'refs'))} as reservations,
+    ${rowsAsJson('entries', `${others} and ${inList('id', 'refs')}`)} as entries,
+    ${rowsAsJson('reservations', `${others} and ${inList('id', 'refs')}`)} as reservations,
     ${rowsAsJson('checkIns', inList('ref_id', 'refs'))} as check_ins,
     ${rowsAsJson('events', inList('id', 'event_ids'))} as events,
     ${rowsAsJson('ticketTypes', inList('id', 'type_ids'))} as ticket_types,
-    ${rowsAsJson('sales', 'id = any($6)')} as sales,
-    ${rowsAsJson('promotions', 'id = any($7)')} as promotions,
-    ${rowsAsJson('schedules', 'cardinality($9::date[]) > 0 and (specific_date is null or specific_date = any($9))')} as schedules`;
+    ${rowsAsJson('sales', `${others} and id = any($6)`)} as sales,
+    ${rowsAsJson('promotions', `${others} and id = any($7)`)} as promotions,
+    ${rowsAsJson('schedules', `${others} and cardinality($9::date[]) > 0 and (specific_date is null or specific_date = any($9))`)} as schedules`,
+);
 
 export type SeenOperation = {
   localId: string;
@@ -119,7 +122,10 @@ export const readBook = async (
   const keysOf = (need: keyof Needs) => [
     ...new Set(compact(needs.flatMap(each => each[need] ?? []))),
   ];
-  const [row] = await runPrepared<Read>(trx, READ, [
+  const beyondScans = without(NEEDS, 'localIds', 'codeHashes').some(
+    need => keysOf(need).length > 0,
+  );
+  const [row] = await runPrepared<Read>(trx, readStatement(beyondScans), [
     venue.id,
     ...NEEDS.map(keysOf),
   ]);

@@ -37,34 +37,37 @@ const startStatement = memoize((role: Role) =>
 );
 
 // "is true" keeps the plan on the index by seq, where only the changed rows lie.
+const changedRows = (role: Role) => [
+  ...heldBy(role, LARGE_SETS).map(
+    name =>
+      `${rowsAsJson(name, `seq > $5 and (${COVERED[name]}) is true${tableOf(name) === 'sales' ? ' and member_id is not null' : ''}`, `order by seq limit ${MAX_ROWS}`)} as "${name}"`,
+  ),
+  `array(select id::text from guest_entries where venue_id = $1 and seq > $5
+    and (${COVERED.entries}) is not true order by seq limit ${MAX_ROWS}) as removed_entry_ids`,
+];
+
+const NEWER_STAMPS = 'select from set_stamps where venue_id = $1 and seq > $5';
+
+/** Much quicker to set up, but gives no row once a small set has changed. */
+const usualStatement = memoize(
+  (role: Role) =>
+    `${withCursor(changedRows(role))} and not exists (${NEWER_STAMPS})`,
+);
+
 const changesStatement = memoize((role: Role) =>
   withCursor([
-    ...heldBy(role, LARGE_SETS).map(
-      name =>
-        `${rowsAsJson(name, `seq > $5 and (${COVERED[name]}) is true${tableOf(name) === 'sales' ? ' and member_id is not null' : ''}`, `order by seq limit ${MAX_ROWS}`)} as "${name}"`,
-    ),
+    ...changedRows(role),
     ...heldBy(role, SMALL_SETS).map(
-      name => `case when (select seq from set_stamps where venue_id = $1 and name = '${tableOf(name)}') > $5
+      name => `case when exists (${NEWER_STAMPS} and name = '${tableOf(name)}')
         then ${rowsAsJson(name, COVERED[name])} end as "${name}"`,
     ),
-    `array(select id::text from guest_entries where venue_id = $1 and seq > $5
-      and (${COVERED.entries}) is not true order by seq limit ${MAX_ROWS}) as removed_entry_ids`,
   ]),
 );
 
 type Snapshot = Pick<Cursor, 'seq' | 'database' | 'eventIds'> & {first: string};
 
-/** One statement, so the rows and the cursor come from one snapshot. */
-const readSnapshot = async (
-  db: Db,
-  actor: Actor,
-  statement: string,
-  ...values: unknown[]
-) => {
-  const [row] = await runPrepared<Snapshot>(db, statement, [
-    ...coverageValues(actor),
-    ...values,
-  ]);
+/** The row is one statement's, so the changes and the cursor come from one snapshot. */
+const toCopy = (actor: Actor, row?: Snapshot) => {
   const {seq, database, eventIds, first, ...sets} = found(row);
   const cursor: Cursor = {
     seq,
@@ -84,12 +87,15 @@ export const readChanges = async (
   known: Cursor | null,
 ) => {
   const {role} = actor.member;
+  const coverage = coverageValues(actor);
+  const read = async (statement: string, ...values: unknown[]) =>
+    (await runPrepared<Snapshot>(db, statement, [...coverage, ...values]))[0];
+
   if (known) {
-    const {cursor, changes} = await readSnapshot(
-      db,
+    const {cursor, changes} = toCopy(
       actor,
-      changesStatement(role),
-      known.seq,
+      (await read(usualStatement(role), known.seq)) ??
+        (await read(changesStatement(role), known.seq)),
     );
     const isSameCopy = known.seq <= cursor.seq && coversSame(known, cursor);
     const isComplete = [...LARGE_SETS, 'removedEntryIds' as const].every(
@@ -98,7 +104,7 @@ export const readChanges = async (
     if (isSameCopy && isComplete) return {cursor, changes, download: false};
   }
   return {
-    ...(await readSnapshot(db, actor, startStatement(role))),
+    ...toCopy(actor, await read(startStatement(role))),
     download: true,
   };
 };

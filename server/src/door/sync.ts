@@ -1,19 +1,12 @@
 import type {Cursor, SyncAnswer} from '@ropeline/core/contract/door';
 import {can} from '@ropeline/core/permissions';
 import type {Actor} from '../accounts/authorize';
-import {runPrepared} from '../db/prepared';
 import {forbidden} from '../http/errors';
 import type {Services} from '../services';
 import {applyBatch} from './applyBatch';
+import {noteSync} from './noteSync';
 import {readChanges} from './readChanges';
 import {readOperation} from './readOperation';
-
-// Close-out shows the minute, so most syncs need write nothing.
-const NOTE_SYNC = `
-  insert into member_syncs select $1, $2, $3
-  where not exists (select from member_syncs where venue_id = $1::uuid and member_id = $2::uuid
-    and date_trunc('minute', synced_at) = date_trunc('minute', $3::timestamptz))
-  on conflict (venue_id, member_id) do update set synced_at = excluded.synced_at`;
 
 export const sync = async (
   services: Services,
@@ -33,8 +26,6 @@ export const sync = async (
     return {results, serverTime, changes: null, cursor: null, download: false};
 
   const copy = await readChanges(services.doorDb, actor, cursor);
-  services.background.run('sync note', () =>
-    runPrepared(services.doorDb, NOTE_SYNC, [venue.id, member.id, now]),
-  );
+  noteSync(services, actor);
   return {results, serverTime, ...copy};
 };

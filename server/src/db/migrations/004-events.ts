@@ -1,3 +1,20 @@
+/** `changes` has the written rows: sign 1 as they are, -1 as they were. */
+const tallyTickets = (changes: string) => `
+  insert into ticket_tallies as t
+    (venue_id, event_id, ticket_type_id, sold, comps, scanned, refunded)
+  select venue_id, event_id, ticket_type_id,
+    sum(sign * takes_stock::int),
+    sum(sign * (takes_stock and origin = 'comp')::int),
+    sum(sign * (checked_in_at is not null)::int),
+    sum(sign * (status = 'refunded')::int)
+  from (${changes}) changed
+  group by 1, 2, 3
+  on conflict (event_id, coalesce(ticket_type_id, event_id)) do update set
+    sold = t.sold + excluded.sold,
+    comps = t.comps + excluded.comps,
+    scanned = t.scanned + excluded.scanned,
+    refunded = t.refunded + excluded.refunded`;
+
 export default `
 create table events (
   id uuid primary key default gen_random_uuid(),
@@ -133,30 +150,9 @@ create table ticket_tallies (
 ) with (fillfactor = 20);
 create unique index on ticket_tallies (event_id, coalesce(ticket_type_id, event_id));
 
-create function tally_tickets(added tickets[], removed tickets[]) returns void
-language plpgsql as $$
-begin
-  insert into ticket_tallies as t
-    (venue_id, event_id, ticket_type_id, sold, comps, scanned, refunded)
-  select venue_id, event_id, ticket_type_id,
-    sum(sign * takes_stock::int),
-    sum(sign * (takes_stock and origin = 'comp')::int),
-    sum(sign * (checked_in_at is not null)::int),
-    sum(sign * (status = 'refunded')::int)
-  from (
-    select 1 as sign, * from unnest(added) union all select -1, * from unnest(removed)
-  ) changed
-  group by 1, 2, 3
-  on conflict (event_id, coalesce(ticket_type_id, event_id)) do update set
-    sold = t.sold + excluded.sold,
-    comps = t.comps + excluded.comps,
-    scanned = t.scanned + excluded.scanned,
-    refunded = t.refunded + excluded.refunded;
-end $$;
-
 create function tally_new_tickets() returns trigger language plpgsql as $$
 begin
-  perform tally_tickets(array(select added::tickets from added), '{}');
+  ${tallyTickets('select 1 as sign, * from added')};
   return null;
 end $$;
 create trigger tally_new after insert on tickets referencing new table as added
@@ -164,8 +160,7 @@ create trigger tally_new after insert on tickets referencing new table as added
 
 create function tally_changed_tickets() returns trigger language plpgsql as $$
 begin
-  perform tally_tickets(
-    array(select added::tickets from added), array(select removed::tickets from removed));
+  ${tallyTickets('select 1 as sign, * from added union all select -1, * from removed')};
   return null;
 end $$;
 create trigger tally_changed after update on tickets
