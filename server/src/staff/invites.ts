@@ -77,7 +77,7 @@ export const invite = async (
     },
     {
       subject: `Join ${venue.name} on Ropeline`,
-      body: `${member.displayName} has invited you to the staff of ${venue.name}, in the ${role} role.`,
+      body: `${member.displayName} has invited you to join the staff of ${venue.name}.`,
       action: 'Accept the invite',
       footnote: `The link works once, for ${INVITE_DAYS} days.`,
     },

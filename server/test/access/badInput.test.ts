@@ -126,12 +126,10 @@ test.for(ROUTES)(
         }
         const attempt = `${path.join('.')} = ${JSON.stringify(value).slice(0, 40)}`;
         expect.soft(status, attempt).toBeLessThan(500);
-        expect
-          .soft(body, attempt)
-          .toMatchObject({
-            code: expect.any(String),
-            message: expect.any(String),
-          });
+        expect.soft(body, attempt).toMatchObject({
+          code: expect.any(String),
+          message: expect.any(String),
+        });
         if (path[0] === 'body')
           expect.soft(await digestOf(club), attempt).toBe(before);
       }

@@ -72,7 +72,7 @@ export const events = {
     scanned: 'Scanned',
     scannedShare: '{{percent}}% of sold',
     revenue: 'Revenue',
-    refunded: '{{number}} refunded',
+    refunded: 'Tickets returned: {{number}}',
     from: 'From {{time}}',
     until: 'Until {{time}}',
     free: 'Free',
