@@ -54,7 +54,7 @@ describe('the ticket mail', () => {
       const code = order.codes[index];
       expect(mail.html).toContain(`src="cid:${cid}"`);
       expect(mail.text).toContain(formatTicketCode(code));
-      const reference = await QRCode.toBuffer(code, {scale: 16});
+      const reference = await QRCode.toBuffer(code, {scale: 8});
       expect(
         PNG.sync.read(content).data.equals(PNG.sync.read(reference).data),
       ).toBe(true);
