@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {found} from '../http/errors';
 import {within, type Scope} from './scope';
+import {withMoreMemory} from './withMoreMemory';
 
 const TOP_GUESTS = 25;
 
@@ -41,9 +42,7 @@ export const customerResults = (db: Db, scope: Scope) => {
       ${topBy('spend', 'visits')} as top_by_spend
     from ${customers} and first_visit between ${scope.from} and ${scope.to}`;
 
-  return db.transaction().execute(async trx => {
-    // With the default, a year's guests are grouped on disk.
-    await sql`set local work_mem = '64MB'`.execute(trx);
-    return found((await query.execute(trx)).rows[0]);
-  });
+  return withMoreMemory(db, async trx =>
+    found((await query.execute(trx)).rows[0]),
+  );
 };
