@@ -71,6 +71,8 @@ const fieldsOf = (schema, value, path) => {
 let descriptions, digestQuery;
 
 beforeAll(async () => {
+  // A sweep's own write would look like a refused request's.
+  await server.services.background.stop();
   descriptions = await describedRoutes(server);
   const {rows} =
     await sql`select table_name from information_schema.columns where column_name = 'venue_id'`.execute(
