@@ -62,6 +62,8 @@ export const buildServer = async ({
   await guardRequests(app, services);
   await app.register(compress, {
     threshold: 8192,
+    // Packing a list's page takes less time than handing it to another thread.
+    syncThreshold: 65_536,
     encodings: ['gzip'],
     zlibOptions: {level: 3},
     globalDecompression: false,

@@ -13,7 +13,7 @@ export const sync = async (
   actor: Actor,
   {cursor, operations}: {cursor: Cursor | null; operations: unknown[]},
 ): Promise<SyncAnswer> => {
-  const {member, venue, now} = actor;
+  const {member, now} = actor;
   const mayRead = member.active && can(member.role, 'door.open');
   // Whoever has lost access can still hand in their queue, for the manager to see.
   if (!mayRead && operations.length === 0) throw forbidden();
