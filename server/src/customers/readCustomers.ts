@@ -34,8 +34,8 @@ export const listCustomers = async (
   {search, mark, after}: CustomerSearch,
 ) => {
   const {venue, now} = actor;
-  const isMarked = sql<boolean>`c.id = any(array(
-    select m.customer_id from ${marksInForce(venue.id, nightOf(now, venue))} and m.kind = ${mark}))`;
+  const isMarked = sql<boolean>`c.ever_marked and c.id in (
+    select m.customer_id from ${marksInForce(venue.id, nightOf(now, venue))} and m.kind = ${mark}) is true`;
   const listed = customersOf(db, actor)
     .where('c.erasedAt', 'is', null)
     .$if(mark !== undefined, query => query.where(isMarked))

@@ -9,6 +9,7 @@ create table customers (
   first_visit date,
   last_visit date,
   spend_cents bigint not null default 0,
+  ever_marked boolean not null default false,
   erased_at timestamptz,
   primary key (venue_id, id),
   unique (venue_id, phone)
@@ -30,4 +31,15 @@ create table customer_marks (
 );
 create trigger stamp after insert or update or delete on customer_marks
   for each row execute function stamp_set();
+
+-- So that a page of marked customers comes off an index, by name.
+create index on customers (venue_id, search_text, id) where ever_marked;
+
+create function note_mark() returns trigger language plpgsql as $$
+begin
+  update customers set ever_marked = true where venue_id = new.venue_id and id = new.customer_id;
+  return null;
+end $$;
+create trigger note after insert or update of customer_id on customer_marks
+  for each row execute function note_mark();
 `;
