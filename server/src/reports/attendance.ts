@@ -28,6 +28,16 @@ export const headcounts = (db: Db, scope: Scope) =>
     ])
     .executeTakeFirstOrThrow();
 
+export const attendanceByNight = async (db: Db, scope: Scope) => {
+  const rows = await db
+    .selectFrom('doorTotals')
+    .where(within(scope))
+    .select(['night', ATTENDANCE.as('attendance')])
+    .groupBy('night')
+    .execute();
+  return new Map(rows.map(row => [row.night, row.attendance]));
+};
+
 /** Gender is known from the counter's taps and from paid guest list covers. */
 export const genderSplit = async (
   db: Db,

@@ -5,6 +5,7 @@ import {union} from 'es-toolkit';
 import type {Db} from '../db/database';
 import {
   arrivalsByTime,
+  attendanceByNight,
   crowdByNight,
   genderSplit,
   headcounts,
@@ -23,18 +24,27 @@ import {
   takingsBy,
 } from './takings';
 
+const sumsByNight = async (db: Db, scope: Scope) => ({
+  takings: await takingsBy(db, scope, 'night'),
+  attendance: await attendanceByNight(db, scope),
+});
+
 /** Only the nights on which something happened. */
-export const nightResults = async (db: Db, scope: Scope) => {
-  const takings = await takingsBy(db, scope, 'night');
-  const crowds = await crowdByNight(db, scope);
-  return union([...takings.keys()], [...crowds.keys()])
+const listNights = (
+  {takings, attendance}: Awaited<ReturnType<typeof sumsByNight>>,
+  crowds: Awaited<ReturnType<typeof crowdByNight>>,
+) =>
+  union([...takings.keys()], [...attendance.keys(), ...crowds.keys()])
     .sort()
     .map(night => ({
       night,
       ...(takings.get(night) ?? NO_TAKINGS),
       ...(crowds.get(night) ?? NO_CROWD),
+      attendance: attendance.get(night) ?? 0,
     }));
-};
+
+export const nightResults = async (db: Db, scope: Scope) =>
+  listNights(await sumsByNight(db, scope), await crowdByNight(db, scope));
 
 const totalsOf = async (db: Db, scope: Scope) => ({
   ...(await allTakings(db, scope)),
@@ -49,7 +59,7 @@ const readSums = async (db: Db, scope: Scope, now: Date) => {
     previous: await totalsOf(db, {...scope, ...previousRange(scope)}),
     revenueByType: await revenueByType(db, scope),
     revenueByTender: await revenueByTender(db, scope),
-    nights: await nightResults(db, scope),
+    nights: await sumsByNight(db, scope),
     attendanceBySource: {ticket, guest_list: guestList, reservation, ga},
     attendanceByHour: await arrivalsByTime(db, scope, HOUR),
     gender: await genderSplit(db, scope, totals),
@@ -66,15 +76,24 @@ export const readReport = async (
   scope: Scope,
   now: Date,
 ): Promise<Report> => {
-  const [sums, customers, ticketSales] = await Promise.all([
+  const [sums, customers, ticketSales, crowds] = await Promise.all([
     // One snapshot, so that the parts add up while the doors are selling.
     db
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute(trx => readSums(trx, scope, now)),
-    // These two read every row, so they run alongside.
+    // These read the most rows, so they run alongside.
     customerResults(db, scope),
     ticketSalesOverTime(db, scope),
+    crowdByNight(db, scope),
   ]);
-  return {from: scope.from, to: scope.to, ...sums, customers, ticketSales};
+  const nights = listNights(sums.nights, crowds);
+  return {
+    from: scope.from,
+    to: scope.to,
+    ...sums,
+    nights,
+    customers,
+    ticketSales,
+  };
 };
