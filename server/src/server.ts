@@ -17,7 +17,7 @@ import {serveFiles} from './http/staticFiles';
 import {startNudges} from './live/nudges';
 import type {Outside, Services} from './services';
 
-export type ServerOptions = Outside & {
+type ServerOptions = Outside & {
   db: Database;
   /** The browser build, served at `/app/`. */
   appFolder?: string;

@@ -6,6 +6,7 @@ import {
   type SetName,
 } from '@ropeline/core/contract/doorRows';
 import {chunk, groupBy} from 'es-toolkit';
+import {removeKeys} from './manyKeys';
 import type {Owner} from './queueStore';
 
 const FORMAT = 1;
@@ -16,7 +17,7 @@ const SMALL_CHUNK_ROWS = 250;
 const CHUNKS_PER_WRITE = 16;
 
 type Row = {id: string};
-export type CopyHead = Pick<Changes, 'venue'> & {
+type CopyHead = Pick<Changes, 'venue'> & {
   cursor: Cursor;
   syncedAt: string;
 };
@@ -40,7 +41,7 @@ export const wipeCopies = async (
       key.startsWith(PREFIX) &&
       !kept.some(owner => key.startsWith(prefixOf(owner))),
   );
-  if (keys.length > 0) await storage.removeMany(keys);
+  await removeKeys(storage, keys);
 };
 
 /** The server's rows on disk. Only the chunks that changed are written. */

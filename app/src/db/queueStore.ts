@@ -1,11 +1,10 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Operation, Refusal} from '@ropeline/core/contract/operations';
-import {attempt, chunk, sortBy} from 'es-toolkit';
+import {attempt, sortBy} from 'es-toolkit';
+import {readValues, removeKeys} from './manyKeys';
 
 const FORMAT = 1;
 const PREFIX = 'queue/';
-// Before Android 12, SQLite refuses a statement with more variables.
-const MOST_KEYS = 999;
 
 /** A queue belongs to one user and one venue. */
 export type Owner = {userId: string; venueId: string; displayName: string};
@@ -37,7 +36,7 @@ export const removeItems = async (
   localIds: string[],
 ) => {
   const keys = localIds.map(localId => prefixOf(owner) + localId);
-  for (const some of chunk(keys, MOST_KEYS)) await storage.removeMany(some);
+  await removeKeys(storage, keys);
 };
 
 /** One owner's items or everyone's, in order. What cannot be read is left in place. */
@@ -50,11 +49,7 @@ export const readItems = async (
   const keys = (await storage.getAllKeys()).filter(
     key => key.startsWith(prefix) && !skippedIds.has(key.slice(prefix.length)),
   );
-  const parts = await Promise.all(
-    chunk(keys, MOST_KEYS).map(some => storage.getMany(some)),
-  );
-  const texts = parts.flatMap(part => Object.values(part));
-  const items = texts.flatMap(text => {
+  const items = (await readValues(storage, keys)).flatMap(text => {
     const [, item] = attempt<(StoredItem & {format: number}) | null, Error>(
       () => JSON.parse(text ?? 'null'),
     );

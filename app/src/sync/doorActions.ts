@@ -22,8 +22,8 @@ import type {DoorSetting} from './doorSetting';
 import type {DoorSync} from './DoorSync';
 
 /** The localId is made when Charge opens, and the amount is the one on screen. */
-export type CashRequest = SaleRequest & {localId: string; amountCents: number};
-export type CashOutcome =
+type CashRequest = SaleRequest & {localId: string; amountCents: number};
+type CashOutcome =
   {sale: DoorSale; reason?: undefined} | {sale?: undefined; reason: Refusal};
 
 type Parts = {

@@ -87,7 +87,7 @@ export const largeSets = z.object({
 });
 
 /** These reach a phone whole, whenever one of their rows changes. */
-export const smallSets = z.object({
+const smallSets = z.object({
   events: row({
     name: text,
     night: text,

@@ -18,7 +18,7 @@ export type Party =
   | {source: 'guest_list'; row: DoorEntry}
   | {source: 'reservation'; row: DoorReservation};
 
-export const MAX_SEARCH_RESULTS = 50;
+const MAX_SEARCH_RESULTS = 50;
 
 const byName = ({row: a}: Party, {row: b}: Party) =>
   (a.searchText === b.searchText ? a.id < b.id : a.searchText < b.searchText)
@@ -140,5 +140,3 @@ export const partyState = (book: Book, party: Party, at: Instant) => {
     mark: markOf(book, party.row.customerId, night),
   };
 };
-
-export type PartyState = ReturnType<typeof partyState>;
