@@ -101,8 +101,7 @@ const check = async (platform: string, folder: string) => {
 
 const folder = await mkdtemp(path.join(tmpdir(), 'ropeline-bundles-'));
 try {
-  await check('android', folder);
-  await check('ios', folder);
+  await Promise.all([check('android', folder), check('ios', folder)]);
 } finally {
   await rm(folder, {recursive: true});
 }
