@@ -14,7 +14,6 @@ module.exports = {
   ],
   // An app never shuts down, so its cache timers outlive the test that starts it.
   forceExit: true,
-  // With a cold cache, starting the app first transforms all of it.
-  testTimeout: 180_000,
+  testTimeout: 60_000,
   maxWorkers: 2,
 };
