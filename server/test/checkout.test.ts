@@ -3,6 +3,7 @@ import {countBy, range} from 'es-toolkit';
 import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
 import {buyTickets, visit} from '../../test/support/checkout';
+import {waitingForLocks} from '../../test/support/race';
 import {addEvent} from '../../test/support/rows';
 import {startTestServer} from '../../test/support/testServer';
 import {friday, SATURDAY, saturday} from '../../test/support/times';
@@ -175,11 +176,7 @@ describe('holds', () => {
       const started = range(50).map(index =>
         buyTickets(index % 2 ? server : second, event, {quantity: 2}),
       );
-      const waiting = sql`select from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'`;
-      await soon(
-        async () => (await waiting.execute(server.db)).rows,
-      ).toHaveLength(2);
+      await soon(() => waitingForLocks(server.db)).toHaveLength(2);
       return started;
     });
     const orders = await Promise.all(racing);

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {addNights, instantInNight, wallClock} from '@ropeline/core/nights';
-import {sql} from 'kysely';
 import {expect, test} from 'vitest';
+import {waitingForLocks} from '../../test/support/race';
 import {addEvent, addTicket} from '../../test/support/rows';
 import {send, walkUp} from '../../test/support/operations';
 import {
@@ -213,13 +213,7 @@ test('a lower quantity waits for a hold that is being placed', async () => {
   const club = await openVenue(server);
   const event = await addEvent(club);
   const {id} = event.ticketType;
-  const waiters = async () =>
-    (
-      await sql`select from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'`.execute(
-        server.db,
-      )
-    ).rows;
+  const waiters = () => waitingForLocks(server.db);
 
   const {lowering} = await server.db.transaction().execute(async trx => {
     await lockStock(trx, club.venue.id, [id], server.clock.now());

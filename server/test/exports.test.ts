@@ -5,6 +5,7 @@ import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {parseCsv} from '../../test/support/csv';
 import {admit, cashCover, send, tap} from '../../test/support/operations';
+import {waitingForLocks} from '../../test/support/race';
 import {
   addCover,
   addEvent,
@@ -125,12 +126,7 @@ test('a venue runs three exports at once, and an abandoned one frees its place',
   const [club, neighbour] = [await openVenue(server), await openVenue(server)];
   const statusAt = async venue =>
     (await venue.owner.call('GET', pathOf('hours'))).status;
-  const waiting = async () =>
-    (
-      await sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
-        server.db,
-      )
-    ).rows.length;
+  const waiting = async () => (await waitingForLocks(server.db)).length;
 
   await server.db.transaction().execute(async trx => {
     await sql`lock table sales`.execute(trx);

@@ -11,27 +11,26 @@ import {needsOf, readBook} from './readBook';
 import type {Upload} from './readOperation';
 import {ifAny, writeBook} from './writeBook';
 
-const undoActivity = (book: Book, uploads: Upload[]) =>
-  book.checkIns
-    .changed()
-    .edited.concat(book.checkIns.changed().added)
-    .flatMap(({id, source, claimed, undoneBy}) => {
-      const undo =
-        undoneBy &&
-        uploads.find(
-          ({operation}) =>
-            operation?.kind === 'undo' && operation.checkInId === id,
-        );
-      return undo
-        ? [
-            {
-              memberId: undoneBy,
-              at: undo.at,
-              detail: {kind: 'undo', source, count: claimed} as const,
-            },
-          ]
-        : [];
-    });
+const undoActivity = (book: Book, uploads: Upload[]) => {
+  const {added, edited} = book.checkIns.changed();
+  return [...edited, ...added].flatMap(({id, source, claimed, undoneBy}) => {
+    const undo =
+      undoneBy &&
+      uploads.find(
+        ({operation}) =>
+          operation?.kind === 'undo' && operation.checkInId === id,
+      );
+    return undo
+      ? [
+          {
+            memberId: undoneBy,
+            at: undo.at,
+            detail: {kind: 'undo', source, count: claimed} as const,
+          },
+        ]
+      : [];
+  });
+};
 
 const applyTogether = (
   {doorDb, nudges}: Services,

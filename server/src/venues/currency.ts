@@ -2,6 +2,7 @@ import {decimalsOf, MAX_AMOUNT} from '@ropeline/core/money';
 import {sql} from 'kysely';
 import type {Db} from '../db/database';
 import {conflict} from '../http/errors';
+import {readVenue} from './readVenue';
 
 /** Every amount that can be set before the currency locks. */
 const AMOUNTS = [
@@ -36,11 +37,7 @@ export const carryPricesOver = async (
   venueId: string,
   currency: string,
 ) => {
-  const before = await trx
-    .selectFrom('venues')
-    .select('currency')
-    .where('id', '=', venueId)
-    .executeTakeFirstOrThrow();
+  const before = await readVenue(trx, venueId);
   if (currency === before.currency) return;
   if (await isCurrencyLocked(trx, venueId))
     throw conflict(
